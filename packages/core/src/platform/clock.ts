@@ -1,0 +1,7 @@
+import type { Timestamp } from '../time/timestamp';
+
+export interface Clock {
+  getCurrentTime(): Timestamp;
+  /** Returns the device's current IANA time zone name. */
+  getTimeZone(): string;
+}

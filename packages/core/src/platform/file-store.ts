@@ -1,0 +1,24 @@
+/** `photos` is permanent storage. `exports` and `backups` are in the cache. */
+export type StorageDirectory = 'photos' | 'exports' | 'backups';
+
+export interface FileStore {
+  getFileUri(directory: StorageDirectory, fileName: string): string;
+  listFileNames(directory: StorageDirectory): Promise<string[]>;
+  /** Resolves to the size in bytes, or to null when the file does not exist. */
+  getFileSize(uri: string): Promise<number | null>;
+  /** Resolves to a URI that an image view can load, or to null when the file does not exist. */
+  getImageSource(uri: string): Promise<string | null>;
+  /** Resolves to fewer than `length` bytes at the end of the file. */
+  readBytes(uri: string, offset: number, length: number): Promise<Uint8Array>;
+  readBase64(uri: string): Promise<string>;
+  /** Creates or replaces the file. A string is written as UTF-8. */
+  writeFile(uri: string, content: string | Uint8Array): Promise<void>;
+  /** Appends to a file that exists. */
+  appendFile(uri: string, content: string | Uint8Array): Promise<void>;
+  /** Replaces any file at `targetUri`. */
+  moveFile(sourceUri: string, targetUri: string): Promise<void>;
+  /** Does nothing when the file does not exist. */
+  deleteFile(uri: string): Promise<void>;
+  /** Deletes exports, backups, and the files that the print and picker modules leave in the cache. */
+  deleteTemporaryFiles(): Promise<void>;
+}

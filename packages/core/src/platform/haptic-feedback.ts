@@ -1,0 +1,4 @@
+export interface HapticFeedback {
+  signalSelection(): void;
+  signalSuccess(): void;
+}
