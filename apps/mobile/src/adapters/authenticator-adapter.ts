@@ -1,0 +1,3 @@
+import type { Authenticator } from '@dockleaf/core/platform/authenticator';
+
+export const authenticatorAdapter: Authenticator = {};

@@ -1,0 +1,3 @@
+import type { NotificationScheduler } from '@dockleaf/core/platform/notification-scheduler';
+
+export const notificationSchedulerAdapter: NotificationScheduler = {};

@@ -1,0 +1,3 @@
+import type { Printer } from '@dockleaf/core/platform/printer';
+
+export const printerAdapter: Printer = {};

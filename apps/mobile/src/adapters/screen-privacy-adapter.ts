@@ -1,0 +1,3 @@
+import type { ScreenPrivacy } from '@dockleaf/core/platform/screen-privacy';
+
+export const screenPrivacyAdapter: ScreenPrivacy = {};
