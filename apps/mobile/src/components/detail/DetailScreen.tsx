@@ -1,0 +1,66 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { NotFoundView } from '@/components/page/NotFoundView';
+import { PageHeader } from '@/components/page/PageHeader';
+import { ScrollPage } from '@/components/page/ScrollPage';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { IconAction } from '@/components/ui/IconAction';
+import { QueryFallback } from '@/components/ui/QueryFallback';
+import { useReactionDetail } from '@/hooks/use-reaction-detail';
+import { useSubscriptionGate } from '@/hooks/use-subscription-gate';
+import { messages } from '@/i18n/messages';
+import { DeleteReactionButton } from './DeleteReactionButton';
+import { DetailSections } from './DetailSections';
+import { SeveritySummary } from './SeveritySummary';
+
+const PLACEHOLDER_HEIGHTS = [128, 112, 56, 128];
+
+interface DetailScreenProps {
+  reactionId: string;
+}
+
+export function DetailScreen({ reactionId }: DetailScreenProps): ReactNode {
+  const requireSubscription = useSubscriptionGate();
+  const detailQuery = useReactionDetail(reactionId);
+
+  if (!detailQuery.isSuccess || detailQuery.data === null) {
+    return (
+      <ScrollPage header={<PageHeader title={messages.detail.title} />}>
+        {detailQuery.isSuccess ? (
+          <NotFoundView {...messages.detail.missing} />
+        ) : (
+          <QueryFallback query={detailQuery} placeholderHeights={PLACEHOLDER_HEIGHTS} />
+        )}
+      </ScrollPage>
+    );
+  }
+
+  function editReaction(): void {
+    requireSubscription(() => router.navigate(`/reaction/${reactionId}/edit`));
+  }
+
+  function repeatReaction(): void {
+    requireSubscription(() => router.navigate(`/reaction/new?sourceId=${reactionId}`));
+  }
+
+  const header = (
+    <PageHeader title={messages.detail.title}>
+      <IconAction icon="create-outline" label={messages.common.edit} onPress={editReaction} />
+      <DeleteReactionButton reactionId={reactionId} />
+    </PageHeader>
+  );
+  const footer = (
+    <ActionButton
+      variant="tonal"
+      icon="repeat"
+      label={messages.detail.logAgain}
+      onPress={repeatReaction}
+    />
+  );
+  return (
+    <ScrollPage header={header} footer={footer}>
+      <SeveritySummary reaction={detailQuery.data.reaction} />
+      <DetailSections {...detailQuery.data} />
+    </ScrollPage>
+  );
+}

@@ -1,0 +1,68 @@
+import { router } from 'expo-router';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useFormContext } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+import { UnsavedChangesGuard } from '@/components/form/UnsavedChangesGuard';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { Notice } from '@/components/ui/Notice';
+import { useDraftAutosave } from '@/hooks/use-draft-autosave';
+import { useServiceAction } from '@/hooks/use-service-action';
+import { useServices } from '@/hooks/use-services';
+import { messages } from '@/i18n/messages';
+import { discardDraft } from '@/services/draft-service';
+import { saveReaction, type EditorSession } from '@/services/editor-service';
+import { EMPTY_FILTERS } from '@dockleaf/core/journal/journal-filters';
+import type { ReactionFormValues } from '@dockleaf/core/reaction/reaction-form';
+
+interface EditorFooterProps {
+  session: EditorSession;
+}
+
+/** The two ways out of the Editor: saving and discarding. */
+export function EditorFooter({ session }: EditorFooterProps): ReactNode {
+  const { reactionId } = session;
+  const { haptics, stores } = useServices();
+  const { handleSubmit } = useFormContext<ReactionFormValues>();
+  const [isSaved, setIsSaved] = useState(false);
+  const hasUnsavedChanges = useDraftAutosave(session, !isSaved);
+
+  const discardAction = useServiceAction(discardDraft, {
+    errorMessages: messages.editor.discardErrors,
+  });
+  const saveAction = useServiceAction(saveReaction, {
+    errorMessages: messages.editor.saveErrors,
+    errorDisplay: 'inline',
+    onSuccess() {
+      haptics.signalSuccess();
+      // An active filter could hide the new reaction in the Journal.
+      if (session.isNew) stores.filters.setState(EMPTY_FILTERS);
+      setIsSaved(true);
+    },
+  });
+
+  useEffect(() => {
+    if (isSaved) router.dismissTo(`/reaction/${reactionId}`);
+  }, [isSaved, reactionId]);
+
+  function submitForm(): void {
+    Keyboard.dismiss();
+    void handleSubmit((formValues) => saveAction.execute({ reactionId, formValues }))();
+  }
+
+  return (
+    <>
+      {saveAction.errorMessage !== null && (
+        <Notice tone="error" message={saveAction.errorMessage} />
+      )}
+      <ActionButton
+        label={messages.common.save}
+        loading={saveAction.isPending}
+        onPress={submitForm}
+      />
+      <UnsavedChangesGuard
+        hasUnsavedChanges={hasUnsavedChanges}
+        onDiscard={() => discardAction.execute(reactionId)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { Button } from 'react-native-paper';
+import { RADIUS, SINGLE_LINE_MAX_FONT_SCALE, SIZE } from '@/constants/layout';
+import { TEXT_STYLES } from '@/constants/typography';
+import { usePalette } from '@/hooks/use-palette';
+import type { IconName } from './AppIcon';
+
+const PAPER_MODES = { primary: 'contained', tonal: 'contained-tonal', text: 'text' } as const;
+
+interface ActionButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: keyof typeof PAPER_MODES;
+  icon?: IconName;
+  destructive?: boolean;
+  /** 44 points high with less padding. A `text` button is always this height. */
+  compact?: boolean;
+  loading?: boolean;
+  disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function ActionButton({
+  label,
+  onPress,
+  variant = 'primary',
+  destructive,
+  compact,
+  style,
+  ...buttonProps
+}: ActionButtonProps): ReactNode {
+  const palette = usePalette();
+  const destructiveColors = {
+    primary: palette.error,
+    onPrimary: palette.onError,
+    secondaryContainer: palette.errorContainer,
+    onSecondaryContainer: palette.onErrorContainer,
+  };
+  return (
+    <Button
+      {...buttonProps}
+      mode={PAPER_MODES[variant]}
+      compact={compact}
+      accessibilityLabel={label}
+      theme={destructive ? { colors: destructiveColors } : undefined}
+      maxFontSizeMultiplier={SINGLE_LINE_MAX_FONT_SCALE}
+      onPress={() => onPress()}
+      style={[styles.button, style]}
+      contentStyle={compact || variant === 'text' ? styles.compactContent : styles.content}
+      labelStyle={!compact && TEXT_STYLES.button}>
+      {label}
+    </Button>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { borderRadius: RADIUS.control },
+  content: { minHeight: SIZE.primaryButton },
+  compactContent: { minHeight: SIZE.touchTarget },
+});
