@@ -1,0 +1,5 @@
+import type { Authenticator } from '@dockleaf/core/platform/authenticator';
+
+export function createBrowserAuthenticator(): Authenticator {
+  return {};
+}

@@ -1,0 +1,6 @@
+import type { FileStore } from '@dockleaf/core/platform/file-store';
+import type { Printer } from '@dockleaf/core/platform/printer';
+
+export function createBrowserPrinter(files: FileStore): Printer {
+  return {};
+}

@@ -1,0 +1,50 @@
+import { Platform } from 'react-native';
+import { createDeviceServices } from '@/device-services';
+import type { AppServices } from '@/services/app-services';
+import { createBrowserAuthenticator } from './browserAuthenticator';
+import { createBrowserDocumentPicker } from './browserDocumentPicker';
+import { createBrowserFileStore } from './browserFileStore';
+import { createBrowserPhotoPicker } from './browserPhotoPicker';
+import { createBrowserPrinter } from './browserPrinter';
+import { createBrowserShareSheet } from './browserShareSheet';
+import { createFakeBilling, type FakeBilling } from './fakeBilling';
+import { createFakeLifecycle, type FakeLifecycle } from './fakeLifecycle';
+import { createFakeNotificationScheduler } from './fakeNotificationScheduler';
+import { createFakeScreenPrivacy } from './fakeScreenPrivacy';
+import type { LaunchParameters } from './launchParameters';
+import { persistStore } from './persistStore';
+
+export interface DevServices extends AppServices {
+  billing: FakeBilling;
+  /** Relays the real lifecycle. The dev menu also emits `active`, which makes the app refresh. */
+  lifecycle: FakeLifecycle;
+}
+
+export function createDevServices(parameters: LaunchParameters): DevServices {
+  const deviceServices = createDeviceServices();
+
+  const billing = createFakeBilling(deviceServices.clock);
+  persistStore(billing.account, 'fakeBillingAccount');
+  if (parameters.billingState) billing.setState(parameters.billingState);
+
+  const lifecycle = createFakeLifecycle();
+  deviceServices.lifecycle.addStateListener(lifecycle.emitState);
+
+  const services = { ...deviceServices, billing, lifecycle, supportAddress: 'support@example.com' };
+  return Platform.OS === 'web' ? addBrowserStandIns(services) : services;
+}
+
+function addBrowserStandIns(services: DevServices): DevServices {
+  const files = createBrowserFileStore();
+  return {
+    ...services,
+    files,
+    authenticator: createBrowserAuthenticator(),
+    documentPicker: createBrowserDocumentPicker(files),
+    notifications: createFakeNotificationScheduler(services.clock),
+    photoPicker: createBrowserPhotoPicker(files),
+    printer: createBrowserPrinter(files),
+    screenPrivacy: createFakeScreenPrivacy(),
+    shareSheet: createBrowserShareSheet(files),
+  };
+}

@@ -1,0 +1,5 @@
+import type { ScreenPrivacy } from '@dockleaf/core/platform/screen-privacy';
+
+export function createFakeScreenPrivacy(): ScreenPrivacy {
+  return {};
+}

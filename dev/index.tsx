@@ -1,0 +1,33 @@
+import '@expo/metro-runtime';
+import { registerRootComponent } from 'expo';
+import { useEffect, useState, type ReactNode } from 'react';
+import { App } from '@/App';
+import { DevMenu } from './DevMenu';
+import { createDevServices } from './devServices';
+import { parseLaunchParameters } from './launchParameters';
+import { consumeLaunchUrl } from './launchUrl';
+import { seedEmptyJournal } from './sampleJournal';
+
+const parameters = parseLaunchParameters(consumeLaunchUrl());
+const services = createDevServices(parameters);
+
+function DevRoot(): ReactNode {
+  const [isSeeding, setIsSeeding] = useState(parameters.reactionCount > 0);
+
+  useEffect(() => {
+    if (!isSeeding) return;
+    seedEmptyJournal(services, parameters.reactionCount)
+      .catch(services.logError)
+      .finally(() => setIsSeeding(false));
+  }, [isSeeding]);
+
+  if (isSeeding) return null;
+  return (
+    <>
+      {!parameters.isDevMenuHidden && <DevMenu services={services} />}
+      <App services={services} />
+    </>
+  );
+}
+
+registerRootComponent(DevRoot);
