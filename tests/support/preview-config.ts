@@ -1,0 +1,30 @@
+import path from 'node:path';
+import { defineConfig } from '@playwright/test';
+import { getChromiumLaunchOptions } from '@dockleaf/dev/chromiumLaunchOptions';
+import { TEST_TIME_ZONE } from './fixtures';
+
+const port = Number(process.env.PREVIEW_PORT ?? 4173);
+
+/** Serves the output of `npm run build:preview` to a phone-sized Chromium. */
+export const previewConfig = defineConfig({
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: 2,
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: {
+    baseURL: `http://127.0.0.1:${port}`,
+    actionTimeout: 20_000,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    timezoneId: TEST_TIME_ZONE,
+    contextOptions: { reducedMotion: 'reduce' },
+    launchOptions: getChromiumLaunchOptions(),
+  },
+  webServer: {
+    command: `npx sirv dev/dist --single --quiet --host 127.0.0.1 --port ${port}`,
+    cwd: path.join(__dirname, '../..'),
+    port,
+  },
+});
