@@ -1,4 +1,5 @@
 import { useCallback, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { Menu } from 'react-native-paper';
 import { BORDER_WIDTH, RADIUS, SPACING } from '@/constants/layout';
 import { TEXT_STYLES } from '@/constants/typography';
@@ -55,6 +56,7 @@ export function PopupMenu({ items, renderAnchor }: PopupMenuProps): ReactNode {
             onDismiss={closeMenu}
             anchor={<View style={styles.gap} />}
             anchorPosition="bottom"
+            // Edge-to-edge Android already includes the status bar in the anchor's position.
             statusBarHeight={0}
             contentStyle={styles.menu}>
             {items.map(renderItem)}
