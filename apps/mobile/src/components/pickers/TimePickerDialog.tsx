@@ -57,7 +57,7 @@ export function TimePickerDialog({ time, onConfirm, onClose }: TimePickerDialogP
   );
   return (
     <AppDialog title={messages.common.timePicker.title} buttons={buttons} onDismiss={onClose}>
-      <View style={styles.dial}>
+      <View testID="time-dial" style={styles.dial}>
         <TimePicker
           inputType="picker"
           locale={PICKER_LOCALE}

@@ -59,7 +59,7 @@ export function PopupMenu({ items, renderAnchor }: PopupMenuProps): ReactNode {
             // Edge-to-edge Android already includes the status bar in the anchor's position.
             statusBarHeight={0}
             contentStyle={styles.menu}>
-            {items.map(renderItem)}
+            <View role="menu">{items.map(renderItem)}</View>
           </Menu>
         </View>
       )}

@@ -4,6 +4,7 @@ import type { TimeInterval } from '@dockleaf/core/time/timestamp';
 import { buildWhereClause, type ReactionCriteria } from './reaction-criteria';
 
 const NO_LIMIT = -1;
+const BATCH_SIZE = 500;
 
 /** Builds a whole `Reaction` in SQL, so that any number of reactions costs one statement. */
 const REACTION_JSON = `json_object(
@@ -44,6 +45,19 @@ export async function selectReactions(
     [...where.parameters, limit],
   );
   return rows.map((row) => JSON.parse(row.reaction_json) as Reaction);
+}
+
+/** Yields every matching reaction, newest first. The UI can render between two batches. */
+export async function* selectReactionBatches(
+  connection: SqlConnection,
+  criteria: ReactionCriteria,
+): AsyncGenerator<Reaction[]> {
+  let batch = await selectReactions(connection, criteria, BATCH_SIZE);
+  while (batch.length > 0) {
+    const cursor = batch.at(-1);
+    yield batch;
+    batch = await selectReactions(connection, { ...criteria, cursor }, BATCH_SIZE);
+  }
 }
 
 export async function selectReaction(
