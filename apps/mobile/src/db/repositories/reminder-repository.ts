@@ -36,3 +36,22 @@ export function writeReminders(connection: SqlConnection, reminders: Reminder[])
   }));
   return upsertRows(connection, 'reminders', rows);
 }
+
+/** Unlike `writeReminders`, this cannot undo an edit or a deletion that overlaps scheduling. */
+export async function updateNotificationIds(
+  connection: SqlConnection,
+  reminderId: string,
+  notificationIds: string[],
+): Promise<void> {
+  await connection.executeStatement('UPDATE reminders SET notification_ids = ? WHERE id = ?', [
+    JSON.stringify(notificationIds),
+    reminderId,
+  ]);
+}
+
+export async function deleteReminderRow(
+  connection: SqlConnection,
+  reminderId: string,
+): Promise<void> {
+  await connection.executeStatement('DELETE FROM reminders WHERE id = ?', [reminderId]);
+}

@@ -1,1 +1,7 @@
-export const remindersMessages = {};
+const DEFAULT_LABEL = 'Anything to log today?';
+
+export const remindersMessages = {
+  title: 'Reminders',
+  formatLabel: (label: string) => label || DEFAULT_LABEL,
+  notificationBody: 'Tap to add an entry.',
+};
