@@ -1,8 +1,14 @@
 import { fromByteArray } from 'base64-js';
-import type { FileStore, StorageDirectory } from '@dockleaf/core/platform/file-store';
+import {
+  encodeFileName,
+  type FileStore,
+  type StorageDirectory,
+} from '@dockleaf/core/platform/file-store';
 
 /** The fakes of the print and picker modules write below this URI, as the real modules do. */
 export const FAKE_CACHE_URI = 'file:///cache/';
+
+export const FAKE_PHOTOS_URI = 'file:///documents/photos/';
 
 export interface FakeFileStore extends FileStore {
   contentsByUri: Map<string, Uint8Array>;
@@ -24,7 +30,7 @@ export function createFakeFileStore(): FakeFileStore {
 
   return {
     contentsByUri,
-    getFileUri: (directory, fileName) => getDirectoryUri(directory) + encodeURIComponent(fileName),
+    getFileUri: (directory, fileName) => getDirectoryUri(directory) + encodeFileName(fileName),
     async listFileNames(directory) {
       const prefix = getDirectoryUri(directory);
       return listUris(prefix).map((uri) => decodeURIComponent(uri.slice(prefix.length)));
@@ -38,12 +44,7 @@ export function createFakeFileStore(): FakeFileStore {
       contentsByUri.set(uri, encodeContent(content));
     },
     async appendFile(uri, content) {
-      const existingBytes = getContent(uri);
-      const addedBytes = encodeContent(content);
-      const bytes = new Uint8Array(existingBytes.length + addedBytes.length);
-      bytes.set(existingBytes);
-      bytes.set(addedBytes, existingBytes.length);
-      contentsByUri.set(uri, bytes);
+      contentsByUri.set(uri, appendBytes(getContent(uri), encodeContent(content)));
     },
     async moveFile(sourceUri, targetUri) {
       const content = getContent(sourceUri);
@@ -60,9 +61,22 @@ export function createFakeFileStore(): FakeFileStore {
 }
 
 function getDirectoryUri(directory: StorageDirectory): string {
-  return directory === 'photos' ? 'file:///documents/photos/' : `${FAKE_CACHE_URI}${directory}/`;
+  return directory === 'photos' ? FAKE_PHOTOS_URI : `${FAKE_CACHE_URI}${directory}/`;
 }
 
 function encodeContent(content: string | Uint8Array): Uint8Array {
   return typeof content === 'string' ? new TextEncoder().encode(content) : new Uint8Array(content);
+}
+
+/** Returns a view of a buffer that doubles when it is full, so appends take amortized linear time. */
+function appendBytes(existingBytes: Uint8Array, addedBytes: Uint8Array): Uint8Array {
+  const length = existingBytes.length + addedBytes.length;
+  let { buffer } = existingBytes;
+  if (length > buffer.byteLength) {
+    buffer = new ArrayBuffer(Math.max(length, 2 * buffer.byteLength));
+    new Uint8Array(buffer).set(existingBytes);
+  }
+  const bytes = new Uint8Array(buffer, 0, length);
+  bytes.set(addedBytes, existingBytes.length);
+  return bytes;
 }

@@ -1,7 +1,11 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
-import type { FileStore, StorageDirectory } from '@dockleaf/core/platform/file-store';
+import {
+  encodeFileName,
+  type FileStore,
+  type StorageDirectory,
+} from '@dockleaf/core/platform/file-store';
 
-/** The app's own cache directories, then those that the Expo modules write to. */
+/** The app's own cache directories, then those that the Expo modules write to on both platforms. */
 const TEMPORARY_DIRECTORY_NAMES = [
   'exports',
   'backups',
@@ -12,11 +16,10 @@ const TEMPORARY_DIRECTORY_NAMES = [
 ];
 
 export const fileStoreAdapter: FileStore = {
-  getFileUri: (directory, fileName) => new File(getDirectory(directory), fileName).uri,
-  async listFileNames(directoryName) {
-    const directory = getDirectory(directoryName);
-    return directory.exists ? directory.list().map((entry) => entry.name) : [];
-  },
+  // `new File(directory, fileName)` leaves `[`, `]` and `|` unescaped, and Android rejects that URI.
+  getFileUri: (directory, fileName) => getDirectoryUri(directory) + encodeFileName(fileName),
+  // `list()` would block the JavaScript thread to create a native object for each file.
+  listFileNames: async (directory) => new Directory(getDirectoryUri(directory)).info().files ?? [],
   async getFileSize(uri) {
     const file = new File(uri);
     return file.exists ? file.size : null;
@@ -35,28 +38,46 @@ export const fileStoreAdapter: FileStore = {
   async writeFile(uri, content) {
     const file = new File(uri);
     file.create({ intermediates: true, overwrite: true });
-    file.write(content);
+    appendContent(file, content);
   },
   async appendFile(uri, content) {
-    new File(uri).write(content, { append: true });
+    const file = new File(uri);
+    // The system can purge the cache between two calls. Android would then start a new file.
+    if (!file.exists) throw new Error(`No file exists at uri ${uri}`);
+    appendContent(file, content);
   },
   async moveFile(sourceUri, targetUri) {
+    // `overwrite` deletes the target first, which here would be the only copy.
+    if (sourceUri === targetUri) return;
     const target = new File(targetUri);
     target.parentDirectory.create({ intermediates: true, idempotent: true });
     await new File(sourceUri).move(target, { overwrite: true });
   },
-  async deleteFile(uri) {
-    deleteIfPresent(new File(uri));
-  },
+  deleteFile: async (uri) => deleteIfPresent(new File(uri)),
   async deleteTemporaryFiles() {
-    for (const name of TEMPORARY_DIRECTORY_NAMES) deleteIfPresent(new Directory(Paths.cache, name));
+    await Promise.all(
+      TEMPORARY_DIRECTORY_NAMES.map((name) => deleteIfPresent(new Directory(Paths.cache, name))),
+    );
   },
 };
 
-function getDirectory(name: StorageDirectory): Directory {
-  return new Directory(name === 'photos' ? Paths.document : Paths.cache, name);
+function getDirectoryUri(directory: StorageDirectory): string {
+  return Paths.join(directory === 'photos' ? Paths.document : Paths.cache, `${directory}/`);
 }
 
-function deleteIfPresent(entry: File | Directory): void {
+/**
+ * Writes through a handle, which throws when the disk is full. `File.write` then raises an
+ * Objective-C exception when it appends on iOS, and ignores a partial write of bytes on Android.
+ */
+function appendContent(file: File, content: string | Uint8Array): void {
+  const handle = file.open(FileMode.Append);
+  try {
+    handle.writeBytes(typeof content === 'string' ? new TextEncoder().encode(content) : content);
+  } finally {
+    handle.close();
+  }
+}
+
+async function deleteIfPresent(entry: File | Directory): Promise<void> {
   if (entry.exists) entry.delete();
 }

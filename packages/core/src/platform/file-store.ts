@@ -2,6 +2,7 @@
 export type StorageDirectory = 'photos' | 'exports' | 'backups';
 
 export interface FileStore {
+  /** Throws when `fileName` is not a single path segment. */
   getFileUri(directory: StorageDirectory, fileName: string): string;
   listFileNames(directory: StorageDirectory): Promise<string[]>;
   /** Resolves to the size in bytes, or to null when the file does not exist. */
@@ -13,7 +14,7 @@ export interface FileStore {
   readBase64(uri: string): Promise<string>;
   /** Creates or replaces the file. A string is written as UTF-8. */
   writeFile(uri: string, content: string | Uint8Array): Promise<void>;
-  /** Appends to a file that exists. */
+  /** Rejects when the file does not exist. */
   appendFile(uri: string, content: string | Uint8Array): Promise<void>;
   /** Replaces any file at `targetUri`. */
   moveFile(sourceUri: string, targetUri: string): Promise<void>;
@@ -21,4 +22,12 @@ export interface FileStore {
   deleteFile(uri: string): Promise<void>;
   /** Deletes exports, backups, and the files that the print and picker modules leave in the cache. */
   deleteTemporaryFiles(): Promise<void>;
+}
+
+/** Encodes `fileName` as the last segment of a file URI. */
+export function encodeFileName(fileName: string): string {
+  if (fileName.includes('/') || ['', '.', '..'].includes(fileName)) {
+    throw new Error(`fileName "${fileName}" is not a single path segment`);
+  }
+  return encodeURIComponent(fileName);
 }
