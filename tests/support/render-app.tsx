@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { cleanup } from '@testing-library/react-native';
+import { cleanupAsync } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { ServicesProvider } from '@/components/shell/ServicesProvider';
 import type { AppServices } from '@/services/app-services';
@@ -20,7 +20,7 @@ export async function renderApp(
 
 /** A cold start: unmounts any running app, and keeps only what `services` has stored. */
 export async function launchApp(services: AppServices, initialUrl = '/') {
-  cleanup();
+  await cleanupAsync();
   renderRouter(ROUTE_DIRECTORY, {
     initialUrl,
     wrapper: ({ children }) => <ServicesProvider services={services}>{children}</ServicesProvider>,
