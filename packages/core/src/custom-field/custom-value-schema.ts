@@ -23,11 +23,13 @@ export function createCustomValueSchema(
 }
 
 function createNumberValueSchema(decimalSeparator: DecimalSeparator): z.ZodType<string, string> {
-  return valueTextSchema.transform((text, context) => {
+  const canonicalTextSchema = valueTextSchema.transform((text, context) => {
     if (text === '') return text;
     const result = parseDecimal(text, decimalSeparator);
     if (result.ok) return result.value;
     context.addIssue(result.code);
     return z.NEVER;
   });
+  // The length is checked again, because `.5` is stored as `0.5`.
+  return canonicalTextSchema.pipe(valueTextSchema);
 }

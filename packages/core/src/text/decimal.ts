@@ -14,7 +14,7 @@ export function parseDecimal(
   text: string,
   decimalSeparator: DecimalSeparator,
 ): Result<string, DecimalErrorCode> {
-  const normalizedText = text.replace(/\s+/g, ' ').replace('−', '-').trim();
+  const normalizedText = text.replace(/\s+/g, ' ').replace(/[−–]/, '-').trim();
   const [, sign, integerText = '', separator, fractionText = ''] =
     DECIMAL_PATTERN.exec(normalizedText) ?? [];
   if (integerText === '' && fractionText === '') return createFailure('number_invalid');
