@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { FormSection } from '@/components/form/FormSection';
 import { messages } from '@/i18n/messages';
-import type { CustomField } from '@dockleaf/core/custom-field/custom-field';
+import { listActiveFields, type CustomField } from '@dockleaf/core/custom-field/custom-field';
 import { CustomChoiceField } from './CustomChoiceField';
 import { EditorTextField } from './EditorTextField';
 
@@ -14,7 +14,7 @@ interface CustomValueFieldsProps {
 }
 
 export function CustomValueFields({ customFields }: CustomValueFieldsProps): ReactNode {
-  const activeFields = customFields.filter((field) => !field.archived);
+  const activeFields = listActiveFields(customFields);
   if (activeFields.length === 0) return null;
   return (
     <FormSection title={messages.editor.customFields}>{activeFields.map(renderInput)}</FormSection>

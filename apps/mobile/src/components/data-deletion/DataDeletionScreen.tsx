@@ -1,0 +1,55 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+import { TextField } from '@/components/form/TextField';
+import { PageHeader } from '@/components/page/PageHeader';
+import { ScrollPage } from '@/components/page/ScrollPage';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { Notice } from '@/components/ui/Notice';
+import { useDataDeletion } from '@/hooks/use-data-deletion';
+import { messages } from '@/i18n/messages';
+import { isDeletionConfirmed } from '@dockleaf/core/settings/deletion-confirmation';
+import { DeletionScope } from './DeletionScope';
+
+export function DataDeletionScreen(): ReactNode {
+  const text = messages.settings.dataDeletion;
+  const [confirmationText, setConfirmationText] = useState('');
+  const { execute, isPending, errorMessage } = useDataDeletion();
+
+  function startDeletion(): void {
+    Keyboard.dismiss();
+    execute(confirmationText);
+  }
+
+  const footer = (
+    <>
+      {errorMessage !== null && <Notice tone="error" message={errorMessage} />}
+      <TextField
+        label={text.confirmationLabel}
+        value={confirmationText}
+        onChangeText={setConfirmationText}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+      />
+      <ActionButton
+        destructive
+        label={text.submit}
+        loading={isPending}
+        disabled={!isDeletionConfirmed(confirmationText)}
+        onPress={startDeletion}
+      />
+    </>
+  );
+  return (
+    <ScrollPage header={<PageHeader title={text.title} />} footer={footer}>
+      <Notice
+        {...text.warning}
+        tone="warning"
+        icon="warning-outline"
+        actions={[{ label: text.backUpFirst, onPress: () => router.navigate('/settings/backup') }]}
+      />
+      <DeletionScope />
+    </ScrollPage>
+  );
+}

@@ -1,0 +1,20 @@
+import { useRef } from 'react';
+import { PRESS_GUARD_MS } from './use-press-guard';
+
+export type PressThrottle = (action: () => void) => void;
+
+/**
+ * Returns a function that runs `action` and then ignores calls for `PRESS_GUARD_MS`. In a list whose
+ * rows move after a press, the second press of a double press would activate another row.
+ */
+export function usePressThrottle(): PressThrottle {
+  const isThrottledRef = useRef(false);
+  return (action) => {
+    if (isThrottledRef.current) return;
+    isThrottledRef.current = true;
+    setTimeout(() => {
+      isThrottledRef.current = false;
+    }, PRESS_GUARD_MS);
+    action();
+  };
+}

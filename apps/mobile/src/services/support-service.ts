@@ -1,0 +1,32 @@
+import { createFailure, createSuccess, type Result } from '@dockleaf/core/result';
+import { supportFormSchema, type SupportFormValues } from '@dockleaf/core/support/support-form';
+import {
+  buildSupportBody,
+  SUPPORT_SUBJECTS,
+  type SupportTopic,
+} from '@dockleaf/core/support/support-mail';
+import { buildMailUrl } from '@dockleaf/core/text/composer-url';
+import { applyTimeout } from '@dockleaf/core/timeout';
+import type { ServiceContext } from './app-services';
+
+export const MAIL_COMPOSER_TIMEOUT_MS = 10_000;
+
+export interface SupportMailInput {
+  topic: SupportTopic;
+  recipient: string;
+  formValues: SupportFormValues;
+}
+
+/** Rejects when no mail composer opens. Success does not mean that the user sent the mail. */
+export async function openSupportComposer(
+  { urlOpener, deviceInfo }: ServiceContext,
+  { topic, recipient, formValues }: SupportMailInput,
+): Promise<Result<void, 'input_invalid'>> {
+  const parseResult = supportFormSchema.safeParse(formValues);
+  if (!parseResult.success) return createFailure('input_invalid');
+
+  const body = buildSupportBody(parseResult.data, deviceInfo.getVersionInfo());
+  const url = buildMailUrl({ recipient, subject: SUPPORT_SUBJECTS[topic], body });
+  await applyTimeout(urlOpener.openUrl(url), MAIL_COMPOSER_TIMEOUT_MS);
+  return createSuccess();
+}
