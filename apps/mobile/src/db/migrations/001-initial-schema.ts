@@ -12,10 +12,11 @@ CREATE TABLE reactions (
   created_at INTEGER NOT NULL,
   updated_at INTEGER NOT NULL,
   in_backup INTEGER NOT NULL CHECK (in_backup IN (0, 1)),
+  kind_mask INTEGER NOT NULL,
   search_text TEXT NOT NULL,
   CHECK (ongoing = 0 OR duration_min IS NULL)
 ) STRICT;
-CREATE INDEX reactions_by_start ON reactions (started_at, id, severity);
+CREATE INDEX reactions_by_start ON reactions (started_at, id, severity, kind_mask);
 CREATE INDEX reactions_not_in_backup ON reactions (updated_at) WHERE in_backup = 0;
 
 CREATE TABLE reaction_triggers (

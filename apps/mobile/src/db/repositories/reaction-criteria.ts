@@ -3,7 +3,7 @@ import type { SqlValue } from '@dockleaf/core/platform/sql-connection';
 import type { SymptomKind, TriggerKind } from '@dockleaf/core/reaction/reaction';
 import type { TriggerName } from '@dockleaf/core/reaction/trigger-names';
 import type { TimeInterval } from '@dockleaf/core/time/timestamp';
-import { createPlaceholders } from './batch-insert';
+import { buildKindMask } from './kind-mask';
 
 /** A reaction must meet every criterion. An absent, null or empty criterion matches all. */
 export interface ReactionCriteria {
@@ -32,38 +32,22 @@ export function buildWhereClause(criteria: ReactionCriteria): SqlFragment {
     parameters.push(...values);
   }
 
-  function addChildCondition(table: string, condition: string, values: SqlValue[]): void {
-    addCondition(
-      `EXISTS (SELECT 1 FROM ${table} WHERE reaction_id = reactions.id AND ${condition})`,
-      values,
-    );
-  }
-
   if (id !== undefined) addCondition('id = ?', [id]);
   if (cursor) addCondition('(started_at, id) < (?, ?)', [cursor.startedAt, cursor.id]);
   if (interval) {
     addCondition('started_at >= ? AND started_at < ?', [interval.startAt, interval.endAt]);
   }
+  if (triggerKinds?.length) addCondition('kind_mask & ? != 0', [buildKindMask(triggerKinds)]);
+  if (symptomKinds?.length) addCondition('kind_mask & ? != 0', [buildKindMask(symptomKinds)]);
   for (const term of searchTerms ?? []) addCondition('instr(search_text, ?) > 0', [term]);
-  if (triggerKinds?.length) {
-    addChildCondition(
-      'reaction_triggers',
-      `kind IN (${createPlaceholders(triggerKinds)})`,
-      triggerKinds,
-    );
-  }
-  if (symptomKinds?.length) {
-    addChildCondition(
-      'reaction_symptoms',
-      `kind IN (${createPlaceholders(symptomKinds)})`,
-      symptomKinds,
-    );
-  }
   if (triggerName) {
-    addChildCondition('reaction_trigger_names', 'kind = ? AND name_key = ?', [
-      triggerName.kind,
-      triggerName.key,
-    ]);
+    const { kind, key } = triggerName;
+    addCondition(
+      `kind_mask & ? != 0 AND EXISTS (
+         SELECT 1 FROM reaction_trigger_names
+         WHERE reaction_id = reactions.id AND kind = ? AND name_key = ?)`,
+      [buildKindMask([kind]), kind, key],
+    );
   }
 
   return { sql: conditions.length > 0 ? `WHERE ${conditions.join(' AND ')}` : '', parameters };

@@ -3,6 +3,7 @@ import type { SqlConnection } from '@dockleaf/core/platform/sql-connection';
 import type { Reaction } from '@dockleaf/core/reaction/reaction';
 import { parseTriggerNames } from '@dockleaf/core/reaction/trigger-names';
 import { insertRows, type SqlRow } from './batch-insert';
+import { buildKindMask } from './kind-mask';
 
 const CHILD_ROW_BUILDERS: Record<string, (reaction: Reaction) => SqlRow[]> = {
   reaction_triggers: ({ id, triggers }) =>
@@ -62,6 +63,7 @@ function buildReactionRow(reaction: Reaction): SqlRow {
     created_at: reaction.createdAt,
     updated_at: reaction.updatedAt,
     in_backup: 0,
+    kind_mask: buildKindMask([...reaction.triggers.map(({ kind }) => kind), ...reaction.symptoms]),
     search_text: buildSearchText(reaction),
   };
 }
