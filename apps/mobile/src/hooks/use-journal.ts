@@ -6,6 +6,7 @@ import {
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import { useCallback } from 'react';
 import { loadLatestDraft } from '@/services/draft-service';
 import { loadDailySeverities, loadJournalPage } from '@/services/journal-service';
@@ -51,5 +52,7 @@ export function useDailySeverities(range: DateRange): UseQueryResult<DailySeveri
 
 export function useLatestDraft(): UseQueryResult<ReactionDraft | null> {
   const context = useServices();
-  return useQuery({ queryKey: ['latestDraft'], queryFn: () => loadLatestDraft(context) });
+  // The Editor stores drafts without reloading queries, so this one reloads on focus.
+  const enabled = useIsFocused();
+  return useQuery({ queryKey: ['latestDraft'], queryFn: () => loadLatestDraft(context), enabled });
 }

@@ -2,7 +2,10 @@ import { UnsupportedSchemaError } from '@/db/migration-runner';
 import { selectEntitlement } from '@/db/repositories/entitlement-repository';
 import { selectSettings } from '@/db/repositories/settings-repository';
 import { createFailure, createSuccess, type Result } from '@dockleaf/core/result';
+import { applyTimeout } from '@dockleaf/core/timeout';
 import type { ServiceContext } from './app-services';
+
+export const STARTUP_TIMEOUT_MS = 30_000;
 
 export type StartupErrorCode = 'database_unavailable' | 'database_too_new';
 
@@ -13,10 +16,11 @@ export async function loadStoredState({
   logError,
 }: ServiceContext): Promise<Result<void, StartupErrorCode>> {
   try {
-    await database.runExclusive(async (connection) => {
+    const storesLoaded = database.runExclusive(async (connection) => {
       stores.settings.setState(await selectSettings(connection));
       stores.entitlement.setState({ entitlement: await selectEntitlement(connection) });
     });
+    await applyTimeout(storesLoaded, STARTUP_TIMEOUT_MS);
     return createSuccess();
   } catch (error) {
     logError(error);

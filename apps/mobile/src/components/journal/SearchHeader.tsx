@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Searchbar } from 'react-native-paper';
 import { pageStyles } from '@/components/page/page-styles';
 import { BORDER_WIDTH, RADIUS, SINGLE_LINE_MAX_FONT_SCALE, SIZE } from '@/constants/layout';
+import { useAndroidBack } from '@/hooks/use-android-back';
 import { useJournalFilters } from '@/hooks/use-journal-filters';
 import { createStyleHook } from '@/hooks/use-palette';
 import { messages } from '@/i18n/messages';
@@ -22,6 +23,8 @@ export function SearchHeader({ onClose }: SearchHeaderProps): ReactNode {
     updateFilters({ searchText: '' });
     onClose();
   }
+
+  useAndroidBack(closeSearch);
 
   return (
     <View style={[pageStyles.column, pageStyles.header]}>

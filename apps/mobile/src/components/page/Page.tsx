@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PageCoverContext } from '@/hooks/use-page-cover';
 import { createStyleHook } from '@/hooks/use-palette';
 import { useAcceptsPresses } from '@/hooks/use-press-guard';
 
@@ -13,14 +14,16 @@ export function Page({ children }: PageProps): ReactNode {
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
   const acceptsPresses = useAcceptsPresses();
+  const [isCovered, setIsCovered] = useState(false);
   return (
     <View
+      aria-hidden={isCovered}
       style={[
         styles.page,
         { paddingTop: top, paddingLeft: left, paddingRight: right },
         !acceptsPresses && styles.inert,
       ]}>
-      {children}
+      <PageCoverContext value={setIsCovered}>{children}</PageCoverContext>
     </View>
   );
 }

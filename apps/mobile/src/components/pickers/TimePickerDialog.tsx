@@ -32,13 +32,13 @@ export function TimePickerDialog({ time, onConfirm, onClose }: TimePickerDialogP
   const { uses24HourClock } = useDeviceLocale();
   const [selectedTime, setSelectedTime] = useState(time);
   const [focusedUnit, setFocusedUnit] = useState<TimeUnit>('hours');
+  const meridiemOffset = selectedTime.hour >= 12 ? 12 : 0;
   useAnnouncement(formatWallClockTime(selectedTime, uses24HourClock));
 
   function handleChange({ hours, minutes, focused }: PickerChange): void {
     // react-native-paper-dates 0.24 reports a typed 12 as noon while it shows AM. `TimePickerModal`
     // can replace this dialog once that is fixed.
     const keepsMeridiem = !uses24HourClock && focused !== 'hours';
-    const meridiemOffset = selectedTime.hour >= 12 ? 12 : 0;
     const hour = keepsMeridiem ? (hours % 12) + meridiemOffset : hours % 24;
     setSelectedTime({ hour, minute: minutes });
     if (focused) setFocusedUnit(focused);
@@ -59,6 +59,8 @@ export function TimePickerDialog({ time, onConfirm, onClose }: TimePickerDialogP
     <AppDialog title={messages.common.timePicker.title} buttons={buttons} onDismiss={onClose}>
       <View testID="time-dial" style={styles.dial}>
         <TimePicker
+          // The AM/PM switch reads `hours` only on mount.
+          key={meridiemOffset}
           inputType="picker"
           locale={PICKER_LOCALE}
           use24HourClock={uses24HourClock}

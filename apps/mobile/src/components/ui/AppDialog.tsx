@@ -2,6 +2,7 @@ import { useEffect, type ReactNode } from 'react';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 import { RADIUS, SIZE, SPACING } from '@/constants/layout';
+import { usePageCover } from '@/hooks/use-page-cover';
 import { AppText } from './AppText';
 import { WrapRow } from './WrapRow';
 
@@ -15,6 +16,7 @@ interface AppDialogProps {
 /** Visible while it is mounted. It does not avoid the keyboard, so it must hold no text input. */
 export function AppDialog({ title, onDismiss, buttons, children }: AppDialogProps): ReactNode {
   useEffect(() => Keyboard.dismiss(), []);
+  usePageCover();
   return (
     <Portal>
       <Dialog visible onDismiss={onDismiss} style={styles.dialog}>
