@@ -6,6 +6,7 @@ import { UnsavedChangesGuard } from '@/components/form/UnsavedChangesGuard';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Notice } from '@/components/ui/Notice';
 import { useDraftAutosave } from '@/hooks/use-draft-autosave';
+import type { PhotoImport } from '@/hooks/use-photo-import';
 import { useServiceAction } from '@/hooks/use-service-action';
 import { useServices } from '@/hooks/use-services';
 import { messages } from '@/i18n/messages';
@@ -16,15 +17,18 @@ import type { ReactionFormValues } from '@dockleaf/core/reaction/reaction-form';
 
 interface EditorFooterProps {
   session: EditorSession;
+  photoImport: PhotoImport;
 }
 
 /** The two ways out of the Editor: saving and discarding. */
-export function EditorFooter({ session }: EditorFooterProps): ReactNode {
+export function EditorFooter({ session, photoImport }: EditorFooterProps): ReactNode {
   const { reactionId } = session;
   const { haptics, stores } = useServices();
   const { handleSubmit } = useFormContext<ReactionFormValues>();
   const [isSaved, setIsSaved] = useState(false);
   const hasUnsavedChanges = useDraftAutosave(session, !isSaved);
+  const importState = photoImport.state;
+  const isImporting = importState.status === 'importing';
 
   const discardAction = useServiceAction(discardDraft, {
     errorMessages: messages.editor.discardErrors,
@@ -46,7 +50,8 @@ export function EditorFooter({ session }: EditorFooterProps): ReactNode {
 
   function submitForm(): void {
     Keyboard.dismiss();
-    void handleSubmit((formValues) => saveAction.execute({ reactionId, formValues }))();
+    const saveForm = handleSubmit((formValues) => saveAction.execute({ reactionId, formValues }));
+    photoImport.runAfterImport(() => void saveForm());
   }
 
   return (
@@ -56,11 +61,11 @@ export function EditorFooter({ session }: EditorFooterProps): ReactNode {
       )}
       <ActionButton
         label={messages.common.save}
-        loading={saveAction.isPending}
+        loading={saveAction.isPending || (isImporting && importState.hasQueuedAction)}
         onPress={submitForm}
       />
       <UnsavedChangesGuard
-        hasUnsavedChanges={hasUnsavedChanges}
+        hasUnsavedChanges={hasUnsavedChanges || (isImporting && !isSaved)}
         onDiscard={() => discardAction.execute(reactionId)}
       />
     </>

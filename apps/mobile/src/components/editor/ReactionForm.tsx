@@ -4,6 +4,7 @@ import { FormSection } from '@/components/form/FormSection';
 import { PageHeader } from '@/components/page/PageHeader';
 import { ScrollPage } from '@/components/page/ScrollPage';
 import { PhotoField } from '@/components/photos/PhotoField';
+import { usePhotoImport } from '@/hooks/use-photo-import';
 import { useReactionForm } from '@/hooks/use-reaction-form';
 import { messages } from '@/i18n/messages';
 import type { EditorSession } from '@/services/editor-service';
@@ -28,12 +29,13 @@ interface ReactionFormProps {
 /** Each field subscribes to its own value, so a keystroke does not render this component. */
 export function ReactionForm({ title, session, focusesDuration }: ReactionFormProps): ReactNode {
   const form = useReactionForm(session);
+  const photoImport = usePhotoImport(form);
   const { suggestions, customFields } = session;
   return (
     <FormProvider {...form}>
       <ScrollPage
         header={<PageHeader title={title} exitAction="cancel" />}
-        footer={<EditorFooter session={session} />}>
+        footer={<EditorFooter session={session} photoImport={photoImport} />}>
         <StartTimeField />
         <SeverityField />
         <UrgentNotice source="severity" />
@@ -44,7 +46,7 @@ export function ReactionForm({ title, session, focusesDuration }: ReactionFormPr
         <ReliefField suggestions={suggestions.medications} />
         <EnvironmentFields locationSuggestions={suggestions.locations} />
         <CustomValueFields customFields={customFields} />
-        <PhotoField />
+        <PhotoField photoImport={photoImport} />
         <FormSection title={messages.editor.notes}>
           <EditorTextField name="notes" label={messages.editor.notesInput} multiline />
         </FormSection>

@@ -1,5 +1,17 @@
 import type { ReactNode } from 'react';
+import { Section } from '@/components/ui/Section';
+import { messages } from '@/i18n/messages';
+import { PhotoRow } from './PhotoRow';
 
-export function PhotoSection(_props: { fileNames: string[] }): ReactNode {
-  return null;
+interface PhotoSectionProps {
+  fileNames: string[];
+}
+
+export function PhotoSection({ fileNames }: PhotoSectionProps): ReactNode {
+  if (fileNames.length === 0) return null;
+  return (
+    <Section label={messages.photos.title}>
+      <PhotoRow fileNames={fileNames} />
+    </Section>
+  );
 }
