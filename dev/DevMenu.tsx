@@ -7,6 +7,7 @@ import { DARK_PALETTE } from '@dockleaf/core/brand/palette';
 import { DevMenuOptions } from './DevMenuOptions';
 import type { DevServices } from './devServices';
 import { BILLING_STATES, type BillingState } from './fakeBilling';
+import { NotificationPermissionOptions } from './NotificationPermissionOptions';
 import { addSampleReactions } from './sampleJournal';
 
 const SAMPLE_REACTION_COUNTS = [3, 120, 10_000];
@@ -46,6 +47,7 @@ export function DevMenu({ services }: DevMenuProps): ReactNode {
             selectedOption={billingState}
             onSelect={setBillingState}
           />
+          <NotificationPermissionOptions services={services} onChange={refreshApp} />
           <DevMenuOptions
             title="Load sample reactions"
             options={SAMPLE_REACTION_COUNTS}

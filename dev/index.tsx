@@ -6,6 +6,7 @@ import { DevMenu } from './DevMenu';
 import { createDevServices } from './devServices';
 import { parseLaunchParameters } from './launchParameters';
 import { consumeLaunchUrl } from './launchUrl';
+import { NotificationBanner } from './NotificationBanner';
 import { seedEmptyJournal } from './sampleJournal';
 
 const parameters = parseLaunchParameters(consumeLaunchUrl());
@@ -25,6 +26,9 @@ function DevRoot(): ReactNode {
   return (
     <>
       {!parameters.isDevMenuHidden && <DevMenu services={services} />}
+      {services.browserNotifications && (
+        <NotificationBanner scheduler={services.browserNotifications} />
+      )}
       <App services={services} />
     </>
   );

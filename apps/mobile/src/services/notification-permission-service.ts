@@ -27,3 +27,10 @@ export async function openPermissionSetting({ urlOpener }: ServiceContext): Prom
   await applyNotificationTimeout(urlOpener.openAppSettings());
   return createSuccess();
 }
+
+export async function openExactAlarmSetting({
+  notifications,
+}: ServiceContext): Promise<Success<void>> {
+  await applyNotificationTimeout(notifications.openExactAlarmSetting());
+  return createSuccess();
+}

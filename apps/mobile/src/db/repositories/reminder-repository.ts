@@ -37,6 +37,17 @@ export function writeReminders(connection: SqlConnection, reminders: Reminder[])
   return upsertRows(connection, 'reminders', rows);
 }
 
+export async function updateReminderEnabled(
+  connection: SqlConnection,
+  reminderId: string,
+  enabled: boolean,
+): Promise<void> {
+  await connection.executeStatement('UPDATE reminders SET enabled = ? WHERE id = ?', [
+    Number(enabled),
+    reminderId,
+  ]);
+}
+
 /** Unlike `writeReminders`, this cannot undo an edit or a deletion that overlaps scheduling. */
 export async function updateNotificationIds(
   connection: SqlConnection,
