@@ -19,9 +19,8 @@ export default function RootLayout(): ReactNode {
     <KeyboardProvider>
       <AppThemeProvider>
         <StartupBoundary>
-          <AppLockBoundary>
+          <AppLockBoundary snackbar={<AppSnackbar />}>
             <RootNavigator />
-            <AppSnackbar />
           </AppLockBoundary>
         </StartupBoundary>
       </AppThemeProvider>

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { pageStyles } from '@/components/page/page-styles';
+import { StandalonePage } from '@/components/page/StandalonePage';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { AppText } from '@/components/ui/AppText';
+import { Notice } from '@/components/ui/Notice';
+import { SPACING } from '@/constants/layout';
+import { messages } from '@/i18n/messages';
+import type { AuthenticationErrorCode } from '@/services/app-lock-service';
+import { LockIllustration } from './LockIllustration';
+
+/** Below this window height, the illustration would push an error out of view. */
+const MIN_HEIGHT_FOR_ILLUSTRATION = 520;
+
+interface LockScreenProps {
+  errorCode: AuthenticationErrorCode | null;
+  onUnlock: () => void;
+}
+
+export function LockScreen({ errorCode, onUnlock }: LockScreenProps): ReactNode {
+  const { height, fontScale } = useWindowDimensions();
+  const errorMessage = errorCode && messages.appLock.errors[errorCode];
+  return (
+    <>
+      <StandalonePage>
+        <View style={styles.content}>
+          {height >= MIN_HEIGHT_FOR_ILLUSTRATION * fontScale && <LockIllustration />}
+          <View style={styles.text}>
+            <AppText role="heading" variant="tabTitle" centered>
+              {messages.appLock.title}
+            </AppText>
+            <AppText muted centered>
+              {messages.appLock.message}
+            </AppText>
+          </View>
+          {errorMessage ? <Notice tone="error" message={errorMessage} /> : null}
+        </View>
+        <AppText variant="secondary" muted centered>
+          {messages.appLock.emergency}
+        </AppText>
+      </StandalonePage>
+      <SafeAreaView edges={['bottom']} style={[pageStyles.column, styles.footer]}>
+        <ActionButton label={messages.appLock.unlock} icon="lock-open-outline" onPress={onUnlock} />
+      </SafeAreaView>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.xl, paddingVertical: SPACING.lg },
+  text: { gap: SPACING.xs, paddingHorizontal: SPACING.xl },
+  footer: { paddingVertical: SPACING.md },
+});
