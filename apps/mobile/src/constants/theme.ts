@@ -62,7 +62,8 @@ function createPaperTheme(base: MD3Theme, palette: Palette, inversePalette: Pale
       elevation: {
         level0: 'transparent',
         level1: surface,
-        level2: surface,
+        // Menus use this level. In the dark scheme, a shadow cannot separate them from a card.
+        level2: base.dark ? palette.surfaceVariant : surface,
         level3: surface,
         level4: surface,
         level5: surface,

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useFieldArray, useFormContext } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { IconAction } from '@/components/ui/IconAction';
 import { SPACING } from '@/constants/layout';
@@ -14,6 +14,9 @@ import {
 import { EditorTextField } from './EditorTextField';
 import { MedicationSuggestions } from './MedicationSuggestions';
 
+/** At a font scale of 1. When both do not fit, the dose moves to its own line. */
+const MIN_INPUT_WIDTH = { name: 170, dose: 90 };
+
 interface MedicationFieldsProps {
   suggestions: MedicationFormValues[];
 }
@@ -21,6 +24,7 @@ interface MedicationFieldsProps {
 export function MedicationFields({ suggestions }: MedicationFieldsProps): ReactNode {
   const { control } = useFormContext<ReactionFormValues>();
   const rows = useFieldArray({ control, name: 'medications' });
+  const { fontScale } = useWindowDimensions();
   const hasSeveralRows = rows.fields.length > 1;
 
   function getSpokenLabel(label: string, index: number): string {
@@ -31,21 +35,23 @@ export function MedicationFields({ suggestions }: MedicationFieldsProps): ReactN
     <>
       {rows.fields.map(({ id }, index) => (
         <View key={id} style={styles.row}>
-          <EditorTextField
-            name={`medications.${index}.medicationName`}
-            label={messages.editor.medicationName}
-            accessibilityLabel={getSpokenLabel(messages.editor.medicationName, index)}
-            autoCorrect={false}
-            style={styles.name}
-          />
-          <EditorTextField
-            name={`medications.${index}.dose`}
-            label={messages.editor.dose}
-            accessibilityLabel={getSpokenLabel(messages.editor.dose, index)}
-            autoCapitalize="none"
-            autoCorrect={false}
-            style={styles.dose}
-          />
+          <View style={styles.inputs}>
+            <EditorTextField
+              name={`medications.${index}.medicationName`}
+              label={messages.editor.medicationName}
+              accessibilityLabel={getSpokenLabel(messages.editor.medicationName, index)}
+              autoCorrect={false}
+              style={[styles.input, { flexBasis: MIN_INPUT_WIDTH.name * fontScale }]}
+            />
+            <EditorTextField
+              name={`medications.${index}.dose`}
+              label={messages.editor.dose}
+              accessibilityLabel={getSpokenLabel(messages.editor.dose, index)}
+              autoCapitalize="none"
+              autoCorrect={false}
+              style={[styles.input, { flexBasis: MIN_INPUT_WIDTH.dose * fontScale }]}
+            />
+          </View>
           {hasSeveralRows && (
             <IconAction
               plain
@@ -74,8 +80,8 @@ export function MedicationFields({ suggestions }: MedicationFieldsProps): ReactN
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.sm },
-  name: { flex: 2 },
-  dose: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  inputs: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  input: { flexGrow: 1, flexShrink: 1 },
   addButton: { alignSelf: 'flex-start' },
 });

@@ -50,7 +50,7 @@ export const ReactionCard = memo(function ReactionCard({ reaction }: ReactionCar
         style={styles.summary}>
         <View>
           <WrapRow>
-            <AppText variant="cardTitle" numberOfLines={1} style={styles.title}>
+            <AppText variant="cardTitle" numberOfLines={2} style={styles.title}>
               {title}
             </AppText>
             <SeverityTag severity={severity} />

@@ -10,6 +10,7 @@ import { SIZE, SPACING } from '@/constants/layout';
 import { useIsEntitled } from '@/hooks/use-entitlement';
 import { usePalette } from '@/hooks/use-palette';
 import { usePaywall } from '@/hooks/use-paywall';
+import { useIsWindowShort } from '@/hooks/use-short-window';
 import { messages } from '@/i18n/messages';
 import { BenefitList, type Benefit } from './BenefitList';
 import { PackagePicker } from './PackagePicker';
@@ -30,6 +31,7 @@ export function PaywallScreen(): ReactNode {
   const paywall = usePaywall();
   const isEntitled = useIsEntitled();
   const isFocused = useIsFocused();
+  const isWindowShort = useIsWindowShort();
 
   // Closing on the entitlement also covers a purchase that succeeds after its timeout.
   useEffect(() => {
@@ -43,16 +45,24 @@ export function PaywallScreen(): ReactNode {
       </View>
     </PageHeader>
   );
+  // In a short window, a pinned footer would offer Subscribe while it hides the prices.
+  const footer = <PaywallFooter paywall={paywall} />;
   return (
-    <ScrollPage header={header} footer={<PaywallFooter paywall={paywall} />}>
+    <ScrollPage header={header} footer={!isWindowShort && footer}>
       <AppText role="heading" variant="tabTitle" centered style={styles.title}>
         {messages.paywall.title}
       </AppText>
       <AppText variant="secondary" weight="medium" color={palette.error} centered>
         {messages.paywall.emergency}
       </AppText>
-      <BenefitList benefits={BENEFITS} />
+      {!isWindowShort && <BenefitList benefits={BENEFITS} />}
       <PackagePicker paywall={paywall} />
+      {isWindowShort && (
+        <>
+          {footer}
+          <BenefitList benefits={BENEFITS} />
+        </>
+      )}
       <AppText variant="secondary" muted centered>
         {messages.paywall.readableAfterLapse}
       </AppText>

@@ -4,7 +4,7 @@ import { Button } from 'react-native-paper';
 import { RADIUS, SINGLE_LINE_MAX_FONT_SCALE, SIZE } from '@/constants/layout';
 import { TEXT_STYLES } from '@/constants/typography';
 import { usePalette } from '@/hooks/use-palette';
-import type { IconName } from './AppIcon';
+import { AppIcon, type IconName } from './AppIcon';
 
 const PAPER_MODES = { primary: 'contained', tonal: 'contained-tonal', text: 'text' } as const;
 
@@ -25,6 +25,7 @@ export function ActionButton({
   label,
   onPress,
   variant = 'primary',
+  icon,
   destructive,
   compact,
   style,
@@ -41,6 +42,7 @@ export function ActionButton({
     <Button
       {...buttonProps}
       mode={PAPER_MODES[variant]}
+      icon={icon && (({ color }) => <AppIcon name={icon} color={color} />)}
       compact={compact}
       accessibilityLabel={label}
       theme={destructive ? { colors: destructiveColors } : undefined}

@@ -3,6 +3,9 @@ import { Text, type TextProps } from 'react-native';
 import { FONT_FAMILY, TEXT_STYLES } from '@/constants/typography';
 import { usePalette } from '@/hooks/use-palette';
 
+/** Titles grow less than body text, as they do in the system's own apps. */
+const TITLE_MAX_FONT_SCALE = 1.6;
+
 interface AppTextProps extends TextProps {
   variant?: keyof typeof TEXT_STYLES;
   weight?: keyof typeof FONT_FAMILY;
@@ -22,8 +25,10 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactNode {
   const palette = usePalette();
+  const isTitle = variant === 'tabTitle' || variant === 'screenTitle';
   return (
     <Text
+      maxFontSizeMultiplier={isTitle ? TITLE_MAX_FONT_SCALE : undefined}
       {...textProps}
       style={[
         TEXT_STYLES[variant],

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { DisclaimerCard } from '@/components/legal/DisclaimerCard';
 import { ScrollPage } from '@/components/page/ScrollPage';
@@ -10,20 +10,19 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Logo } from '@/components/ui/Logo';
 import { SPACING } from '@/constants/layout';
 import { useServiceAction } from '@/hooks/use-service-action';
+import { useIsWindowShort } from '@/hooks/use-short-window';
 import { messages } from '@/i18n/messages';
 import { acceptDisclaimer } from '@/services/settings-service';
 import { PRODUCT_NAME } from '@dockleaf/core/brand/brand';
 
 const LOGO_SIZE = 80;
-/** Below this window height, the feature list would push the disclaimer out of view. */
-const MIN_HEIGHT_FOR_FEATURES = 720;
 
 export function WelcomeScreen(): ReactNode {
   const acceptAction = useServiceAction(acceptDisclaimer, {
     errorMessages: messages.welcome.acceptErrors,
   });
-  const { height, fontScale } = useWindowDimensions();
-  const showsFeatures = height >= MIN_HEIGHT_FOR_FEATURES * fontScale;
+  // In a short window, the feature list would push the disclaimer out of view.
+  const showsFeatures = !useIsWindowShort();
   return (
     <ScrollPage
       footer={<ActionButton label={messages.welcome.accept} onPress={acceptAction.execute} />}>
