@@ -3,7 +3,6 @@ import { test } from '../support/preview-test';
 
 test('first run and Paywall', async ({ page, captureScreen }) => {
   await openFirstRun(page, { billingState: 'pending' });
-  await page.getByText('I understand').waitFor();
   await captureScreen('welcome');
 
   await clickButton(page, 'I understand');
@@ -46,4 +45,12 @@ test('invalid links', async ({ page, captureScreen }) => {
   await relaunchAt(page, '/reaction/unknown');
   await page.getByText('This reaction no longer exists').waitFor();
   await captureScreen('detail-missing');
+});
+
+test('database that fails to open', async ({ page, context, captureScreen }) => {
+  // In the preview, only one tab can open the database.
+  await openFirstRun(await context.newPage());
+  await relaunchAt(page, '/');
+  await page.getByText('Your journal didn’t open').waitFor();
+  await captureScreen('startup-error');
 });

@@ -2,6 +2,8 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import type { BillingState } from '@dockleaf/dev/fakeBilling';
 import { TEST_TIME } from './fixtures';
 
+const SEED_TIMEOUT_MS = 120_000;
+
 interface PreviewParameters {
   billingState?: BillingState;
   notificationPermission?: 'granted' | 'denied';
@@ -14,6 +16,7 @@ export async function openFirstRun(page: Page, parameters: PreviewParameters = {
   for (const [name, value] of Object.entries(parameters)) query.set(name, String(value));
   await page.clock.setSystemTime(TEST_TIME);
   await page.goto(`/?${query}`);
+  await page.getByRole('button', { name: 'I understand' }).waitFor({ timeout: SEED_TIMEOUT_MS });
 }
 
 export async function openJournal(page: Page, parameters: PreviewParameters = {}) {

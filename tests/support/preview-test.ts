@@ -32,6 +32,7 @@ export const test = baseTest.extend<PreviewOptions & PreviewFixtures>({
     await provideFixture(async (name, { fullHeight } = {}) => {
       await page.mouse.move(0, 0);
       await page.waitForTimeout(ANIMATION_SETTLE_MS);
+      await expect(page.getByRole('progressbar', { name: 'Loading' }).first()).not.toBeInViewport();
       if (captureMode === 'audit') {
         expect.soft(await listAccessibilityViolations(page), name).toEqual([]);
         return;
