@@ -1,0 +1,36 @@
+import type { ExportFormat } from '../settings/settings';
+import type { DateRange } from '../time/date-range';
+import type { ExportScope } from './export-scope';
+import type { Report } from './report';
+import { findUniqueName } from './unique-name';
+
+export const EXPORT_MIME_TYPES: Record<ExportFormat, string> = {
+  pdf: 'application/pdf',
+  csv: 'text/csv',
+  html: 'text/html',
+  txt: 'text/plain',
+};
+
+export interface ExportFile {
+  uri: string;
+  format: ExportFormat;
+  byteCount: number;
+  /** The scope at the time of generation. The file is stale once the current scope differs. */
+  scope: ExportScope;
+  /** The content of the file, from which a message body is rendered. */
+  report: Report;
+}
+
+/** Never reuses a name, because the app that received an earlier file may not have read it yet. */
+export function createExportFileName(
+  { startDate, endDate }: DateRange,
+  format: ExportFormat,
+  existingFileNames: string[],
+): string {
+  const baseName = `Allergy-journal_${startDate}_to_${endDate}`;
+  return findUniqueName(
+    `${baseName}.${format}`,
+    (copyNumber) => `${baseName}_${copyNumber}.${format}`,
+    (fileName) => existingFileNames.includes(fileName),
+  );
+}

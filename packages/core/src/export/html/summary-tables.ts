@@ -1,0 +1,75 @@
+import type { MedicationCount, TriggerNameCount } from '../../insights/name-counts';
+import { isSeriousReaction } from '../../insights/reaction-summary';
+import type { Reaction } from '../../reaction/reaction';
+import { SYMPTOM_KIND_LABELS, TRIGGER_KIND_LABELS } from '../../reaction/reaction-labels';
+import { formatReliefs, formatSeverityScore, formatTriggers } from '../reaction-fields';
+import { LIST_SEPARATOR, type Report } from '../report';
+import { formatReportTime } from '../report-time';
+import { renderSection, renderTable } from './html-elements';
+import { buildHtml, type Html, type HtmlValue } from './html-template';
+
+/** These limits keep the most serious reactions on the first page. */
+const MAX_TRIGGER_NAME_ROW_COUNT = 12;
+const MAX_MEDICATION_ROW_COUNT = 6;
+const MAX_DOSE_COUNT = 3;
+
+export function renderTriggerNames(triggerNames: TriggerNameCount[]): Html {
+  const rows = triggerNames.map(({ label, kind, count, worstSeverity }) => [
+    buildHtml`${label} <span class="muted">${TRIGGER_KIND_LABELS[kind].toLowerCase()}</span>`,
+    count,
+    formatSeverityScore(worstSeverity),
+  ]);
+  const headers = ['Trigger', 'Reactions', 'Worst'];
+  return renderSection('Named triggers', renderRanking(headers, rows, MAX_TRIGGER_NAME_ROW_COUNT));
+}
+
+export function renderMedications(medications: MedicationCount[]): Html {
+  const rows = medications.map(({ label, doses, count }) => [
+    buildHtml`${label} <span class="muted">${formatDoses(doses)}</span>`,
+    count,
+  ]);
+  const headers = ['Medication', 'Reactions'];
+  return renderSection('Medications taken', renderRanking(headers, rows, MAX_MEDICATION_ROW_COUNT));
+}
+
+export function renderSeriousReactions(report: Report): Html {
+  const headers = ['Started', 'Severity', 'Suspected triggers', 'Symptoms', 'Relief'];
+  const rows = report.reactions
+    .filter(isSeriousReaction)
+    .map((reaction) => [
+      formatReportTime(reaction.startedAt, report),
+      formatSeverityScore(reaction.severity),
+      formatTriggers(reaction),
+      renderSymptoms(reaction),
+      formatReliefs(reaction),
+    ]);
+  return renderSection(
+    buildHtml`Most serious reactions <small>severity 4 or 5, or breathing trouble</small>`,
+    rows.length > 0 && renderTable('serious', headers, rows),
+  );
+}
+
+function renderRanking(headers: string[], rows: HtmlValue[][], maxRowCount: number): HtmlValue {
+  if (rows.length === 0) return null;
+  const omittedCount = rows.length - maxRowCount;
+  return [
+    renderTable('ranking', headers, rows.slice(0, maxRowCount)),
+    omittedCount > 0 && buildHtml`<small>${omittedCount} more under All reactions</small>`,
+  ];
+}
+
+function formatDoses(doses: string[]): string {
+  return doses.length > MAX_DOSE_COUNT
+    ? `${doses.length} different doses`
+    : doses.join(LIST_SEPARATOR);
+}
+
+function renderSymptoms({ symptoms }: Reaction): HtmlValue {
+  return symptoms.map((kind, index) => {
+    const label = SYMPTOM_KIND_LABELS[kind];
+    return [
+      index > 0 && LIST_SEPARATOR,
+      kind === 'breathing_trouble' ? buildHtml`<b>${label}</b>` : label,
+    ];
+  });
+}
