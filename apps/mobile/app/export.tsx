@@ -1,5 +1,1 @@
-import type { ReactNode } from 'react';
-
-export default function ExportRoute(): ReactNode {
-  return null;
-}
+export { ExportScreen as default } from '@/components/export/ExportScreen';
