@@ -1,5 +1,1 @@
-import type { ReactNode } from 'react';
-
-export default function InsightsRoute(): ReactNode {
-  return null;
-}
+export { InsightsScreen as default } from '@/components/insights/InsightsScreen';

@@ -1,5 +1,10 @@
 import { describe, expect, it } from 'vitest';
-import { formatAverageSeverity, formatShare, roundAverageSeverity } from './insight-format';
+import {
+  formatAverageSeverity,
+  formatDayPartHours,
+  formatShare,
+  roundAverageSeverity,
+} from './insight-format';
 
 describe('formatShare', () => {
   it.each([
@@ -35,5 +40,14 @@ describe('roundAverageSeverity', () => {
 
   it('returns one severity for all averages that are formatted as 2.5', () => {
     expect([2.46, 2.54].map(roundAverageSeverity)).toEqual([3, 3]);
+  });
+});
+
+describe('formatDayPartHours', () => {
+  it.each([
+    [true, '18:00–00:00'],
+    [false, '6 PM–12 AM'],
+  ])('with uses24HourClock %s formats the evening as %s', (uses24HourClock, expected) => {
+    expect(formatDayPartHours('evening', uses24HourClock)).toBe(expected);
   });
 });
