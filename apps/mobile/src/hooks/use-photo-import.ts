@@ -18,8 +18,8 @@ type PhotoImportState =
 export interface PhotoImport {
   state: PhotoImportState;
   startImport: (source: PhotoSource) => void;
-  /** The photos of a cancelled import are deleted when they arrive. */
-  cancelImport: () => void;
+  /** Clears the error, and cancels a running import. Its photos are deleted when they arrive. */
+  resetImport: () => void;
   /** Defers `action` until the form has the photos. A failed or cancelled import drops `action`. */
   runAfterImport: (action: () => void) => void;
 }
@@ -80,7 +80,7 @@ export function usePhotoImport(form: UseFormReturn<ReactionFormValues>): PhotoIm
   return {
     state,
     startImport: (source) => void runImport(source),
-    cancelImport: () => endImport(),
+    resetImport: () => endImport(),
     runAfterImport,
   };
 }

@@ -8,6 +8,7 @@ import {
 } from '../../../../tests/support/photo-fixtures';
 import { injectStatementFailure } from '../../../../tests/support/test-connection';
 import { createTestContext, type TestContext } from '../../../../tests/support/test-services';
+import { deleteAllLocalData } from './data-deletion-service';
 import { discardDraft, saveDraft } from './draft-service';
 import { saveReaction } from './editor-service';
 import { deleteReaction } from './reaction-service';
@@ -100,5 +101,16 @@ describe('saving a reaction', () => {
     await expect(saveReaction(context, input)).rejects.toThrow('Injected failure');
 
     expect(readAllFiles(context)).toEqual(['added', 'saved']);
+  });
+});
+
+describe('deleting all local data', () => {
+  it('deletes saved, drafted and cached photos', async () => {
+    await replacePhotoInDraft();
+    await context.photoPicker.pickPhotos('camera', 1);
+
+    await deleteAllLocalData(context, 'DELETE');
+
+    expect(readAllFiles(context)).toEqual([]);
   });
 });

@@ -23,7 +23,7 @@ interface PhotoFieldProps {
 }
 
 export function PhotoField({ photoImport }: PhotoFieldProps): ReactNode {
-  const { state, startImport, cancelImport } = photoImport;
+  const { state, startImport, resetImport } = photoImport;
   const { field } = useReactionField('photoFileNames');
   const [fileNameToRemove, setFileNameToRemove] = useState<string | null>(null);
   const fileNames = field.value;
@@ -42,7 +42,7 @@ export function PhotoField({ photoImport }: PhotoFieldProps): ReactNode {
         <PhotoRow
           fileNames={fileNames}
           onRemove={setFileNameToRemove}
-          trailingTile={isImporting && <PendingPhotoTile onCancel={cancelImport} />}
+          trailingTile={isImporting && <PendingPhotoTile onCancel={resetImport} />}
         />
       ) : (
         <Hint text={messages.photos.hint} />
@@ -65,7 +65,9 @@ export function PhotoField({ photoImport }: PhotoFieldProps): ReactNode {
       ) : (
         <Hint text={messages.photos.limitReached} />
       )}
-      {state.status === 'idle' && state.error && <PhotoImportNotice error={state.error} />}
+      {state.status === 'idle' && state.error && (
+        <PhotoImportNotice error={state.error} onDismiss={resetImport} />
+      )}
       {fileNameToRemove !== null && (
         <ConfirmDialog
           {...messages.photos.removeDialog}

@@ -9,14 +9,17 @@ import { openPermissionSetting } from '@/services/notification-permission-servic
 
 interface PhotoImportNoticeProps {
   error: PhotoImportError;
+  onDismiss: () => void;
 }
 
 /** Scrolls into view, because the failure also stops a Save that was waiting for the import. */
-export function PhotoImportNotice({ error }: PhotoImportNoticeProps): ReactNode {
+export function PhotoImportNotice({ error, onDismiss }: PhotoImportNoticeProps): ReactNode {
   const viewRef = useRef<View>(null);
   const scrollIntoView = useScrollIntoView();
   const settingsAction = useServiceAction(openPermissionSetting, {
     errorMessages: messages.photos.openSettingsErrors,
+    // The permission may be granted by the time the user returns.
+    onSuccess: onDismiss,
   });
 
   useEffect(() => scrollIntoView(viewRef.current), [error, scrollIntoView]);

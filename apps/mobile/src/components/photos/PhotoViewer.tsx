@@ -3,11 +3,13 @@ import { useEffect, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { IconButton, Modal, Portal, ThemeProvider, useTheme } from 'react-native-paper';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { pageStyles } from '@/components/page/page-styles';
 import type { IconName } from '@/components/ui/AppIcon';
 import { AppText } from '@/components/ui/AppText';
 import { ICON_SIZE, RADIUS, SINGLE_LINE_MAX_FONT_SCALE, SIZE, SPACING } from '@/constants/layout';
 import { PAPER_THEMES } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { usePageCover } from '@/hooks/use-page-cover';
 import { messages } from '@/i18n/messages';
 import { VIEWER_PALETTE } from './photo-styles';
 import { ViewerContent } from './ViewerContent';
@@ -30,6 +32,7 @@ export function PhotoViewer({
   const fileName = fileNames[index];
   const title = messages.photos.formatPosition(index, fileNames.length);
   useAnnouncement(title);
+  usePageCover();
   useEffect(() => Keyboard.dismiss(), []);
 
   function moveIndex(step: number): void {
@@ -43,7 +46,7 @@ export function PhotoViewer({
         <Modal visible onDismiss={onClose} style={styles.modal} contentContainerStyle={styles.page}>
           <StatusBar style="light" />
           <SafeAreaView role="dialog" aria-label={title} style={styles.page}>
-            <View style={styles.bar}>
+            <View style={[pageStyles.header, styles.header]}>
               <ViewerButton icon="close" label={messages.common.close} onPress={onClose} />
               <AppText
                 role="heading"
@@ -55,7 +58,7 @@ export function PhotoViewer({
             </View>
             <ViewerContent key={fileName} fileName={fileName} label={title} onSwipe={moveIndex} />
             {fileNames.length > 1 && (
-              <View style={[styles.bar, styles.footer]}>
+              <View style={styles.footer}>
                 <ViewerButton
                   icon="chevron-back"
                   label={messages.photos.previous}
@@ -104,15 +107,16 @@ function ViewerButton({ label, ...buttonProps }: ViewerButtonProps): ReactNode {
 
 const styles = StyleSheet.create({
   modal: { marginTop: 0, marginBottom: 0 },
-  page: { flex: 1, backgroundColor: VIEWER_PALETTE.background },
-  bar: {
+  // On iOS, the inner view of the modal's `Surface` stretches for `height` but not for `flex`.
+  page: { height: '100%', backgroundColor: VIEWER_PALETTE.background },
+  header: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
+  footer: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
+    justifyContent: 'space-between',
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
-  footer: { justifyContent: 'space-between' },
   button: {
     width: SIZE.touchTarget,
     height: SIZE.touchTarget,

@@ -10,6 +10,7 @@ import { UNAVAILABLE_PHOTO_ICONS, VIEWER_PALETTE } from './photo-styles';
 import { ZoomablePhoto } from './ZoomablePhoto';
 
 const STATUS_ICON_SIZE = 48;
+const STATUS_CIRCLE_SIZE = 112;
 
 interface ViewerContentProps {
   fileName: string;
@@ -62,7 +63,10 @@ const styles = StyleSheet.create({
     padding: SPACING.xl,
   },
   icon: {
-    padding: SPACING.xxl,
+    width: STATUS_CIRCLE_SIZE,
+    height: STATUS_CIRCLE_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
     borderRadius: RADIUS.full,
     backgroundColor: VIEWER_PALETTE.primaryContainer,
   },

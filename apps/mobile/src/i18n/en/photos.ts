@@ -3,7 +3,7 @@ import { formatCount } from '@dockleaf/core/text/count-format';
 
 export const photosMessages = {
   title: 'Photos',
-  hint: 'A rash often fades before an appointment. Photos stay on this phone, without their location.',
+  hint: 'A rash often fades before an appointment. Photos are kept on this phone, with no location data.',
   limitReached: 'Remove a photo to add another.',
   takePhoto: 'Take photo',
   choosePhotos: 'Choose photos',
@@ -39,7 +39,7 @@ export const photosMessages = {
     message: 'Its file is no longer on this phone. The rest of the entry hasn’t changed.',
   },
   unreadable: {
-    label: 'Can’t open',
+    label: 'Error',
     title: 'This photo didn’t open',
     message: 'Its file may be damaged. The rest of the entry hasn’t changed.',
   },
