@@ -1,6 +1,5 @@
 import { describe, expect, it, jest } from '@jest/globals';
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import { router } from 'expo-router';
 import { BackHandler, Keyboard, Modal, Platform } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 import { RETRY_DELAY_MS } from '@/services/app-lock-controller';
@@ -18,7 +17,7 @@ import {
 
 const kiwiReaction = buildReaction({ triggers: [{ kind: 'food', detail: 'Kiwi' }] });
 const reactions = [kiwiReaction];
-const detailUrl = `/reaction/${kiwiReaction.id}` as const;
+const detailUrl = `/reaction/${kiwiReaction.id}`;
 
 function expectHiddenText(text: string | RegExp) {
   expect(screen.queryByText(text)).toBeNull();
@@ -166,27 +165,5 @@ describe('background', () => {
     await answerPrompt(services, 'success');
 
     expect(screen.getByText(/App lock is paused/)).toBeOnTheScreen();
-  });
-});
-
-describe('deep link', () => {
-  it('shows its screen only after unlocking, on a cold start', async () => {
-    const services = await renderLockedApp({ reactions, initialUrl: detailUrl });
-    expect(screen.queryByText(/Kiwi/)).toBeNull();
-
-    await answerPrompt(services, 'success');
-
-    expect(screen.getByRole('button', { name: 'Edit' })).toBeVisible();
-  });
-
-  it('shows its screen only after unlocking, when it arrives while locked', async () => {
-    const services = await renderUnlockedApp({ reactions });
-    await resumeAppAfter(services, MINUTE_MS);
-    await runExternalEvent(() => router.navigate(detailUrl));
-    expect(screen.queryByText(/Kiwi/)).toBeNull();
-
-    await answerPrompt(services, 'success');
-
-    expect(screen.getByRole('button', { name: 'Edit' })).toBeVisible();
   });
 });

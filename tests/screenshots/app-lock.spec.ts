@@ -4,7 +4,11 @@ import { TEST_TIME } from '../support/fixtures';
 import { clickButton, clickControl, openJournal, relaunchAt } from '../support/preview-actions';
 import { test } from '../support/preview-test';
 
-/** Playwright dismisses any other dialog, which cancels the prompt. */
+async function cancelNextPrompt(page: Page) {
+  const dialog = await page.waitForEvent('dialog');
+  await dialog.dismiss();
+}
+
 function acceptNextPrompt(page: Page) {
   page.once('dialog', (dialog) => void dialog.accept());
 }
@@ -27,9 +31,12 @@ async function setVisibilityState(page: Page, state: DocumentVisibilityState) {
 
 test('lock screen', async ({ page, captureScreen }) => {
   await enableAppLock(page);
-  await captureScreen('app-lock-setting');
+  await captureScreen('app-lock-setting', { fullHeight: true });
 
-  await relaunchAt(page, '/');
+  await setVisibilityState(page, 'hidden');
+  await captureScreen('app-lock-cover');
+
+  await Promise.all([cancelNextPrompt(page), relaunchAt(page, '/')]);
   // The click removes the focus ring that only a browser draws on the button.
   await page.getByText('Journal locked').click();
   await captureScreen('app-lock');
@@ -47,19 +54,15 @@ test('lock screen', async ({ page, captureScreen }) => {
   await captureScreen('app-lock-error');
 });
 
-test('lock over an open date picker', async ({ page, captureScreen }) => {
+test('the lock screen is above an open date picker', async ({ page }) => {
   await enableAppLock(page);
   await clickButton(page, 'Back');
   await clickButton(page, 'Add');
   await clickButton(page, /^Start date/);
 
   await setVisibilityState(page, 'hidden');
-  await captureScreen('app-lock-cover');
-
   await page.clock.setSystemTime(TEST_TIME + HOUR_MS);
-  await setVisibilityState(page, 'visible');
-  await page.getByText('Journal locked').waitFor();
-  await captureScreen('app-lock-over-date-picker');
+  await Promise.all([cancelNextPrompt(page), setVisibilityState(page, 'visible')]);
 
   acceptNextPrompt(page);
   await clickButton(page, 'Unlock');

@@ -11,6 +11,7 @@ import { messages } from '@/i18n/messages';
 import type { AuthenticationErrorCode } from '@/services/app-lock-service';
 import { LockIllustration } from './LockIllustration';
 
+const MAX_TEXT_WIDTH = 300;
 /** Below this window height, the illustration would push an error out of view. */
 const MIN_HEIGHT_FOR_ILLUSTRATION = 520;
 
@@ -31,11 +32,14 @@ export function LockScreen({ errorCode, onUnlock }: LockScreenProps): ReactNode 
             <AppText role="heading" variant="tabTitle" centered>
               {messages.appLock.title}
             </AppText>
-            <AppText muted centered>
-              {messages.appLock.message}
-            </AppText>
+            {errorMessage ? (
+              <Notice tone="error" message={errorMessage} />
+            ) : (
+              <AppText muted centered>
+                {messages.appLock.message}
+              </AppText>
+            )}
           </View>
-          {errorMessage ? <Notice tone="error" message={errorMessage} /> : null}
         </View>
         <AppText variant="secondary" muted centered>
           {messages.appLock.emergency}
@@ -50,6 +54,6 @@ export function LockScreen({ errorCode, onUnlock }: LockScreenProps): ReactNode 
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.xl, paddingVertical: SPACING.lg },
-  text: { gap: SPACING.xs, paddingHorizontal: SPACING.xl },
+  text: { alignSelf: 'center', width: '100%', maxWidth: MAX_TEXT_WIDTH, gap: SPACING.sm },
   footer: { paddingVertical: SPACING.md },
 });
