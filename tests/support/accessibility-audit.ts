@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 
 /** The markup of react-native-paper-dates, which the app cannot change. */
 const PICKER_SELECTOR =
-  '[data-testid=time-dial], [role=dialog]:has([data-testid=react-native-paper-dates-close])';
+  '[data-testid=time-dial], [aria-modal]:has([data-testid=react-native-paper-dates-close])';
 
 /** Returns one line for each serious or critical axe violation on the page. */
 export async function listAccessibilityViolations(page: Page) {
