@@ -1,6 +1,7 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { App } from '@/App';
 import { DevMenu } from './DevMenu';
 import { createDevServices } from './devServices';
@@ -24,14 +25,18 @@ function DevRoot(): ReactNode {
 
   if (isSeeding) return null;
   return (
-    <>
+    <View style={styles.root}>
       {!parameters.isDevMenuHidden && <DevMenu services={services} />}
       {services.browserNotifications && (
         <NotificationBanner scheduler={services.browserNotifications} />
       )}
       <App services={services} />
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+});
 
 registerRootComponent(DevRoot);

@@ -32,6 +32,14 @@ test('a reminder fires after a restart, and its banner can be dismissed', async 
   await expect(page.getByText('Evening check-in')).toBeHidden();
 });
 
+test('the dev menu leaves the app its full width', async ({ page, viewport }) => {
+  await page.goto('/');
+
+  const bounds = await page.getByRole('button', { name: 'I understand' }).boundingBox();
+
+  expect(bounds!.x + bounds!.width / 2).toBeCloseTo(viewport!.width / 2, 0);
+});
+
 test('the dev menu grants the permission that the launch URL denied', async ({ page }) => {
   await openReminders(page, { notificationPermission: 'denied' });
   await page.goto('/settings/reminders');

@@ -2,6 +2,7 @@ import { describe, expect, it } from '@jest/globals';
 import { cleanupAsync, screen } from '@testing-library/react-native';
 import { DAY_MS, MINUTE_MS } from '@dockleaf/core/time/timestamp';
 import type { FakeServices } from '@dockleaf/dev/fakeServices';
+import { answerPrompt } from '../support/app-lock-actions';
 import { buildReaction, buildReminder } from '../support/fixtures';
 import { fireNotificationsAfter } from '../support/reminder-support';
 import { launchApp, renderApp } from '../support/render-app';
@@ -56,6 +57,16 @@ describe('a tap that launches the app', () => {
     await pressButton('Subscribe');
 
     expect(screen.getByLabelText(NOTES_INPUT)).toBeOnTheScreen();
+  });
+
+  it('shows the Editor only after the app is unlocked', async () => {
+    const services = await renderApp({ ...storedData, settings: { appLockEnabled: true } });
+    await launchFromNotification(services);
+    expect(screen.queryByLabelText(NOTES_INPUT)).toBeNull();
+
+    await answerPrompt(services, 'success');
+
+    await expectEditorAboveJournal();
   });
 
   it('does not bypass the disclaimer', async () => {

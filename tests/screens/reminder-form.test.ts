@@ -99,6 +99,17 @@ describe('editing', () => {
 });
 
 describe('saving', () => {
+  it('updates the count in Settings', async () => {
+    await renderApp({ initialUrl: '/settings' });
+    await pressButton('Reminders, Off');
+    await pressButton('Add reminder');
+
+    await pressButton('Save');
+
+    await pressButton('Back');
+    expect(screen.getByRole('button', { name: 'Reminders, 1 on' })).toBeOnTheScreen();
+  });
+
   it('requires a weekday', async () => {
     await renderApp({ initialUrl: EDIT_URL, reminders: [{ ...firstReminder, weekdays: [2] }] });
     await pressControl('checkbox', 'Monday');

@@ -121,6 +121,16 @@ describe('setReminderEnabled', () => {
   });
 });
 
+describe('verifyReminderDelivery', () => {
+  it('reports a denied permission and stores no notificationIds', async () => {
+    const context = await createTestContext({ reminders: [storedReminder] });
+    context.notifications.store.setState({ permission: 'denied' });
+
+    expect(await verifyReminderDelivery(context)).toBe('denied');
+    expect(await loadReminders(context)).toMatchObject([{ notificationIds: [] }]);
+  });
+});
+
 describe('rescheduleReminders', () => {
   it('also schedules a notification that was due within the last hour', async () => {
     const context = await createTestContext();

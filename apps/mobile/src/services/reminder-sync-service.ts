@@ -77,7 +77,7 @@ async function applyStoredReminders(
   const canSchedule =
     requests.length > 0 && (await loadNotificationPermission(context)) === 'granted';
   if (canSchedule) await scheduleRequests(context, requests, isSameTimeZone ? scheduled : []);
-  await storeNotificationIds(context, reminders);
+  await storeNotificationIds(context, reminders, canSchedule ? requests : scheduled);
   return canSchedule;
 }
 
@@ -106,10 +106,17 @@ async function scheduleRequests(
   }
 }
 
-function storeNotificationIds({ database }: ServiceContext, reminders: Reminder[]): Promise<void> {
+function storeNotificationIds(
+  { database }: ServiceContext,
+  reminders: Reminder[],
+  scheduled: NotificationSummary[],
+): Promise<void> {
+  const scheduledIds = new Set(scheduled.map(({ id }) => id));
   return database.runTransaction(async (connection) => {
     for (const reminder of reminders) {
-      const notificationIds = listNotificationRequests(reminder).map(({ id }) => id);
+      const notificationIds = listNotificationRequests(reminder)
+        .map(({ id }) => id)
+        .filter((id) => scheduledIds.has(id));
       await updateNotificationIds(connection, reminder.id, notificationIds);
     }
   });

@@ -1,9 +1,10 @@
 import type { NotificationTrigger } from '../platform/notification-scheduler';
-import { addCalendarDays, getCalendarDate, getDayStart, getWeekday } from '../time/calendar-date';
+import { createCalendarDate, getWeekday } from '../time/calendar-date';
 import { formatWallClockTime } from '../time/time-format';
 import type { Timestamp } from '../time/timestamp';
-import { setWallClockTime, type WallClockTime } from '../time/wall-clock-time';
+import type { WallClockTime } from '../time/wall-clock-time';
 import { WEEKDAYS } from '../time/weekday';
+import { getZonedTime } from '../time/zoned-time';
 import type { Reminder } from './reminder';
 
 export type ReminderSchedule = Pick<Reminder, 'time' | 'weekdays'>;
@@ -32,18 +33,16 @@ export function getNextTriggerTime(
   afterTime: Timestamp,
   timeZone: string,
 ): Timestamp {
-  const startDate = getCalendarDate(afterTime, timeZone);
+  // Starting from midnight selects the first occurrence of a local time that repeats.
+  const dayStart = getZonedTime(afterTime, timeZone).startOf('day');
+  const startWeekday = getWeekday(createCalendarDate(dayStart));
+  const offsetDays = ((weekday ?? startWeekday) - startWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+  const firstDay = dayStart.plus({ days: offsetDays });
+  const firstTime = firstDay.set(time).toMillis();
+  if (firstTime > afterTime) return firstTime;
+
   const intervalDays = weekday === null ? 1 : DAYS_PER_WEEK;
-  const offsetDays =
-    weekday === null ? 0 : (weekday - getWeekday(startDate) + DAYS_PER_WEEK) % DAYS_PER_WEEK;
-
-  function getTimeAfterDays(dayCount: number): Timestamp {
-    const dayStart = getDayStart(addCalendarDays(startDate, dayCount), timeZone);
-    return setWallClockTime(dayStart, time, timeZone);
-  }
-
-  const firstTime = getTimeAfterDays(offsetDays);
-  return firstTime > afterTime ? firstTime : getTimeAfterDays(offsetDays + intervalDays);
+  return firstDay.plus({ days: intervalDays }).set(time).toMillis();
 }
 
 /** `schedule` must have at least one weekday. */

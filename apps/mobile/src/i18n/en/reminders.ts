@@ -20,7 +20,7 @@ export const remindersMessages = {
   noWeekdays: 'No days chosen',
   tomorrow: 'Tomorrow',
   formatNextStatus: (date: string, time: string) => `Next: ${date}, ${time}`,
-  disabledStatus: 'Off',
+  disabledStatus: 'Turned off',
   blockedStatus: 'Paused until notifications are allowed',
   toggleErrors: {
     permission_denied: 'Allow notifications in your phone’s settings to turn this on.',
