@@ -116,6 +116,12 @@ describe('calendar', () => {
     expect(firstInitial).toHaveTextContent('M');
   });
 
+  it('opens at the latest month that has reactions', async () => {
+    await renderInsights(['20', '21', '22'].map((day) => buildReactionAt(`2027-04-${day}`)));
+
+    expect(screen.getByRole('heading', { name: 'April 2027' })).toBeOnTheScreen();
+  });
+
   it('ends at the current month', async () => {
     await renderInsights(buildReactions(3));
 
@@ -131,7 +137,7 @@ describe('calendar', () => {
     expect(screen.getByRole('button', { name: 'Previous month' })).toBeDisabled();
   });
 
-  it('returns to the current month when the period changes', async () => {
+  it('resets the selected month when the period changes', async () => {
     await renderInsights(buildReactions(3));
     await pressButton('Previous month');
 

@@ -7,6 +7,7 @@ import { IconAction } from '@/components/ui/IconAction';
 import { WrapRow } from '@/components/ui/WrapRow';
 import { SINGLE_LINE_MAX_FONT_SCALE, SPACING } from '@/constants/layout';
 import { messages } from '@/i18n/messages';
+import type { MonthlySeverity } from '@dockleaf/core/insights/time-counts';
 import { MAX_SEVERITY, SEVERITIES } from '@dockleaf/core/reaction/reaction';
 import { SEVERITY_LEVEL_LABELS } from '@dockleaf/core/reaction/reaction-labels';
 import { addCalendarDays, type CalendarDate } from '@dockleaf/core/time/calendar-date';
@@ -19,11 +20,15 @@ const text = messages.insights.calendar;
 interface CalendarCardProps {
   /** Each month that overlaps this range can be shown, and is shown whole. */
   range: DateRange;
+  months: MonthlySeverity[];
   onSelect: (date: CalendarDate) => void;
 }
 
-export function CalendarCard({ range, onSelect }: CalendarCardProps): ReactNode {
-  const [visibleDate, setVisibleDate] = useState(range.endDate);
+/** Shows the latest month that has reactions, until the user selects another. */
+export function CalendarCard({ range, months, onSelect }: CalendarCardProps): ReactNode {
+  const [selectedDate, setSelectedDate] = useState<CalendarDate | null>(null);
+  const latestMonth = months.findLast(({ reactionCount }) => reactionCount > 0);
+  const visibleDate = selectedDate ?? latestMonth?.startDate ?? range.endDate;
   const monthRange = getMonthRange(visibleDate);
   return (
     <Card style={styles.card}>
@@ -40,14 +45,14 @@ export function CalendarCard({ range, onSelect }: CalendarCardProps): ReactNode 
           icon="chevron-back"
           label={text.previousMonth}
           disabled={monthRange.startDate <= range.startDate}
-          onPress={() => setVisibleDate(addCalendarDays(monthRange.startDate, -1))}
+          onPress={() => setSelectedDate(addCalendarDays(monthRange.startDate, -1))}
         />
         <IconAction
           plain
           icon="chevron-forward"
           label={text.nextMonth}
           disabled={monthRange.endDate >= range.endDate}
-          onPress={() => setVisibleDate(addCalendarDays(monthRange.endDate, 1))}
+          onPress={() => setSelectedDate(addCalendarDays(monthRange.endDate, 1))}
         />
       </View>
       <CalendarGrid monthRange={monthRange} onSelect={onSelect} />

@@ -47,10 +47,11 @@ export function InsightCardList({ insights }: InsightCardListProps): ReactNode {
           openJournal({ dates, triggerKinds: [triggerKind], symptomKinds: [symptomKind] })
         }
       />
-      {/* The key returns the calendar to the current month when the range changes. */}
+      {/* The key resets the selected month, which a new range may exclude. */}
       <CalendarCard
         key={insights.range.startDate}
         range={insights.range}
+        months={insights.months}
         onSelect={(date) =>
           openJournal({ dates: { type: 'custom', range: { startDate: date, endDate: date } } })
         }
