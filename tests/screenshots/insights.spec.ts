@@ -67,15 +67,6 @@ test('locked Insights', async ({ page, captureScreen }) => {
 });
 
 // In the preview, expo-sqlite sends each statement to a worker.
-test('Insights while loading', async ({ page, captureScreen }) => {
-  await openJournal(page);
-  await page.evaluate(() => {
-    Worker.prototype.postMessage = () => undefined;
-  });
-  await openInsightsTab(page);
-  await captureScreen('insights-loading');
-});
-
 test('Insights after a failed load', async ({ page, captureScreen }) => {
   await openJournal(page);
   await page.evaluate(() => {

@@ -92,6 +92,6 @@ const useStyles = createStyleHook((palette) => ({
     borderRadius: RADIUS.card,
     backgroundColor: palette.primaryContainer,
   },
-  seriousTile: { width: '100%', columnGap: SPACING.md, rowGap: 0 },
+  seriousTile: { width: '100%', columnGap: SPACING.md, rowGap: 0, paddingRight: SPACING.md },
   seriousLabel: { flexGrow: 1, flexBasis: '55%' },
 }));
