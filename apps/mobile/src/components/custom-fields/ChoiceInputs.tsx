@@ -8,6 +8,7 @@ import { AppText } from '@/components/ui/AppText';
 import { IconAction } from '@/components/ui/IconAction';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SPACING } from '@/constants/layout';
+import { usePressThrottle } from '@/hooks/use-press-throttle';
 import { messages } from '@/i18n/messages';
 import { MAX_CHOICE_COUNT, MIN_CHOICE_COUNT } from '@dockleaf/core/custom-field/custom-field';
 import type { CustomFieldFormValues } from '@dockleaf/core/custom-field/custom-field-form';
@@ -18,6 +19,7 @@ interface ChoiceInputsProps {
 
 export function ChoiceInputs({ storedChoices }: ChoiceInputsProps): ReactNode {
   const text = messages.customFields;
+  const throttlePress = usePressThrottle();
   const type = useWatch<CustomFieldFormValues, 'type'>({ name: 'type' });
   const inputs = useFieldArray<CustomFieldFormValues>({ name: 'newChoices' });
   const choiceCount = storedChoices.length + inputs.fields.length;
@@ -40,7 +42,7 @@ export function ChoiceInputs({ storedChoices }: ChoiceInputsProps): ReactNode {
               plain
               icon="close"
               label={text.formatRemoveChoiceLabel(position)}
-              onPress={() => inputs.remove(index)}
+              onPress={() => throttlePress(() => inputs.remove(index))}
             />
           </View>
         )}
@@ -70,7 +72,7 @@ export function ChoiceInputs({ storedChoices }: ChoiceInputsProps): ReactNode {
           compact
           icon="add"
           label={text.addChoice}
-          onPress={() => inputs.append({ text: '' })}
+          onPress={() => throttlePress(() => inputs.append({ text: '' }))}
         />
       )}
     </FormSection>

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { IconAction } from '@/components/ui/IconAction';
 import { ListRow } from '@/components/ui/ListRow';
-import { WrapRow } from '@/components/ui/WrapRow';
+import { SPACING } from '@/constants/layout';
 import { usePressThrottle } from '@/hooks/use-press-throttle';
 import { useServiceAction } from '@/hooks/use-service-action';
 import { useServices } from '@/hooks/use-services';
@@ -38,7 +38,7 @@ export function FieldOrderList({ activeFields }: FieldOrderListProps): ReactNode
     <FieldGroup label={text.activeLabel} hint={text.activeHint}>
       {activeFields.map(({ id, name }, index) => (
         <ListRow key={id} title={name}>
-          <WrapRow>
+          <View style={styles.buttons}>
             <IconAction
               icon="arrow-up"
               label={text.formatMoveUpLabel(name)}
@@ -51,9 +51,13 @@ export function FieldOrderList({ activeFields }: FieldOrderListProps): ReactNode
               disabled={index === activeFields.length - 1}
               onPress={() => moveField(id, index + 1)}
             />
-          </WrapRow>
+          </View>
         </ListRow>
       ))}
     </FieldGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: SPACING.xs },
+});

@@ -11,6 +11,9 @@ import { messages } from '@/i18n/messages';
 import { isDeletionConfirmed } from '@dockleaf/core/settings/deletion-confirmation';
 import { DeletionScope } from './DeletionScope';
 
+/** The label of the confirmation input fits a 320-point screen at this font scale. */
+const CONFIRMATION_MAX_FONT_SCALE = 1.3;
+
 export function DataDeletionScreen(): ReactNode {
   const text = messages.settings.dataDeletion;
   const [confirmationText, setConfirmationText] = useState('');
@@ -31,6 +34,7 @@ export function DataDeletionScreen(): ReactNode {
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
+        maxFontSizeMultiplier={CONFIRMATION_MAX_FONT_SCALE}
       />
       <ActionButton
         destructive

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { AppLockRow } from '@/components/app-lock/AppLockRow';
 import { BackupRow } from '@/components/backup/BackupRow';
 import { CustomFieldsRow } from '@/components/custom-fields/CustomFieldsRow';
+import { DataDeletionLink } from '@/components/data-deletion/DataDeletionLink';
 import { PageHeader } from '@/components/page/PageHeader';
 import { ScrollPage } from '@/components/page/ScrollPage';
 import { RemindersRow } from '@/components/reminders/RemindersRow';
@@ -65,14 +66,7 @@ export function SettingsScreen(): ReactNode {
           />
         </RowGroup>
       </Section>
-      <RowGroup>
-        <LinkRow
-          destructive
-          icon="trash-outline"
-          title={messages.settings.dataDeletion.title}
-          onPress={() => router.navigate('/settings/delete-data')}
-        />
-      </RowGroup>
+      <DataDeletionLink />
       <AppText variant="secondary" muted centered selectable>
         {messages.settings.formatVersion(appVersion)}
       </AppText>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Logo } from '@/components/ui/Logo';
 import { WrapRow } from '@/components/ui/WrapRow';
@@ -11,17 +11,18 @@ import { describeSubscription } from './subscription-text';
 import { SubscriptionActions } from './SubscriptionActions';
 
 const LOGO_SIZE = 40;
+/** With less room than this at a font scale of 1, the actions wrap below the summary. */
+const MIN_SUMMARY_WIDTH = 208;
 
 export function SubscriptionCard(): ReactNode {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const { timeZone } = useDeviceLocale();
   const { title, detail } = describeSubscription(useSubscriptionStatus(), timeZone);
   return (
     <WrapRow style={styles.card}>
-      <View style={styles.summary}>
-        <View>
-          <Logo size={LOGO_SIZE} />
-        </View>
+      <View style={[styles.summary, { flexBasis: MIN_SUMMARY_WIDTH * fontScale }]}>
+        <Logo size={LOGO_SIZE} />
         <View accessible style={styles.text}>
           <AppText variant="cardTitle" maxFontSizeMultiplier={SINGLE_LINE_MAX_FONT_SCALE}>
             {title}
@@ -39,6 +40,7 @@ export function SubscriptionCard(): ReactNode {
 const useStyles = createStyleHook((palette) => ({
   card: {
     justifyContent: 'flex-end',
+    rowGap: SPACING.md,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
     borderRadius: RADIUS.card,
@@ -51,5 +53,5 @@ const useStyles = createStyleHook((palette) => ({
     maxWidth: '100%',
     gap: SPACING.md,
   },
-  text: { flexShrink: 1 },
+  text: { flex: 1 },
 }));

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { FormSection } from '@/components/form/FormSection';
 import { FormTextField } from '@/components/form/FormTextField';
+import { InlineNotice } from '@/components/form/InlineNotice';
 import { UnsavedChangesGuard } from '@/components/form/UnsavedChangesGuard';
 import { ScrollPage } from '@/components/page/ScrollPage';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
-import { Notice } from '@/components/ui/Notice';
 import { useSupportForm } from '@/hooks/use-support-form';
 import { messages } from '@/i18n/messages';
 import type { SupportFormValues } from '@dockleaf/core/support/support-form';
@@ -29,16 +29,12 @@ export function SupportForm({ topic, recipient, header, notice }: SupportFormPro
   );
 
   const footer = (
-    <>
-      {errorMessage !== null && <Notice tone="error" message={errorMessage} />}
-      {isInComposer && <Notice tone="info" icon="mail-open-outline" {...text.composerOpened} />}
-      <ActionButton
-        label={text.send}
-        icon="paper-plane-outline"
-        loading={isPending}
-        onPress={submitForm}
-      />
-    </>
+    <ActionButton
+      label={text.send}
+      icon="paper-plane-outline"
+      loading={isPending}
+      onPress={submitForm}
+    />
   );
   return (
     <FormProvider {...form}>
@@ -67,6 +63,10 @@ export function SupportForm({ topic, recipient, header, notice }: SupportFormPro
         <AppText variant="secondary" muted selectable>
           {text.formatDeliveryNote(recipient)}
         </AppText>
+        {errorMessage !== null && <InlineNotice tone="error" message={errorMessage} />}
+        {isInComposer && (
+          <InlineNotice tone="info" icon="mail-open-outline" {...text.composerOpened} />
+        )}
         <UnsavedChangesGuard hasUnsavedChanges={form.formState.isDirty} />
       </ScrollPage>
     </FormProvider>

@@ -1,5 +1,5 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { DataDeletionLink } from '@/components/data-deletion/DataDeletionLink';
 import { PageHeader } from '@/components/page/PageHeader';
 import { ScrollPage } from '@/components/page/ScrollPage';
 import { Notice } from '@/components/ui/Notice';
@@ -9,11 +9,6 @@ import { messages } from '@/i18n/messages';
 import type { SupportTopic } from '@dockleaf/core/support/support-mail';
 import { SupportForm } from './SupportForm';
 
-const DATA_DELETION_LINK = {
-  label: messages.settings.dataDeletion.title,
-  onPress: () => router.navigate('/settings/delete-data'),
-};
-
 interface SupportScreenProps {
   topic: SupportTopic;
 }
@@ -22,12 +17,10 @@ export function SupportScreen({ topic }: SupportScreenProps): ReactNode {
   const { supportAddress } = useServices();
   const header = <PageHeader title={messages.support.topics[topic].title} />;
   const notice = topic === 'deletion' && (
-    <Notice
-      {...messages.support.localRecords}
-      tone="info"
-      icon="phone-portrait-outline"
-      actions={[DATA_DELETION_LINK]}
-    />
+    <>
+      <Notice tone="info" icon="phone-portrait-outline" {...messages.support.localRecords} />
+      <DataDeletionLink />
+    </>
   );
 
   if (supportAddress === null) {

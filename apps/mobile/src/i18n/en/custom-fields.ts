@@ -32,11 +32,12 @@ export const customFieldsMessages = {
   archivedLabel: 'Archived',
   archivedHint: 'Hidden when you log. Saved answers stay in entries and exports.',
   suggestionsLabel: 'Suggestions',
-  suggestionsHint: 'Details that allergists often ask about. Tap one to add it.',
-  addSuggestion: 'Add',
+  suggestionsHint: 'Details that allergists often ask about.',
   reorder: 'Reorder',
   restore: 'Restore',
   archive: 'Archive field',
+  formatAddLabel: (name: string) => `Add ${name}`,
+  formatRestoreLabel: (name: string) => `Restore ${name}`,
   formatMoveUpLabel: (name: string) => `Move ${name} up`,
   formatMoveDownLabel: (name: string) => `Move ${name} down`,
   formatPosition: (position: number, fieldCount: number) =>
@@ -56,7 +57,7 @@ export const customFieldsMessages = {
   typeHint: 'The type can’t be changed once the field is saved.',
   types: {
     text: { title: 'Text', subtitle: 'A few words, such as what you ate' },
-    number: { title: 'Number', subtitle: 'An amount or a measurement' },
+    number: { title: 'Number', subtitle: 'An amount or a reading' },
     yes_no: { title: 'Yes or no', subtitle: 'Whether something happened' },
     choice: { title: 'Choice', subtitle: 'One answer from your own list' },
   } satisfies Record<CustomFieldType, { title: string; subtitle: string }>,

@@ -22,8 +22,7 @@ export const settingsMessages = {
     },
     expiredTitle: 'Subscription expired',
     formatActiveDetail: (date: string | null) => (date ? `Active until ${date}` : 'Active'),
-    formatOfflineDetail: (date: string) =>
-      `The store can’t be reached. Works offline until ${date}.`,
+    formatOfflineDetail: (date: string) => `Store unreachable. Works offline until ${date}.`,
     formatExpiredDetail: (date: string | null) =>
       `${date ? `Ended on ${date}. ` : ''}Your entries stay readable.`,
   },
@@ -51,7 +50,7 @@ export const settingsMessages = {
       title: 'This can’t be undone',
       message: 'Your journal is only on this phone, so we can’t bring it back.',
     },
-    backUpFirst: 'Make a backup first',
+    backUpFirst: 'Back up first',
     deletedLabel: 'What is deleted',
     reactions: { title: 'Every reaction', subtitle: 'With its notes, photos and drafts' },
     setup: { title: 'Your setup', subtitle: 'Reminders, custom fields and settings' },
