@@ -34,10 +34,9 @@ test('a custom range and a long name', async ({ page, captureScreen }) => {
 });
 
 test('progress', async ({ page, captureScreen }) => {
-  await openExport(page, 500);
-  await clickRadio(page, 'All');
-  await page.getByText(/500 entries/).waitFor();
-  // Rendering waits for a timer without a delay between two batches. Dropping it pauses the export.
+  await openExport(page, 90);
+  const originalSetTimeout = await page.evaluateHandle(() => window.setTimeout);
+  // Rendering waits for a timer without a delay after a time slice. Dropping it pauses the export.
   await page.evaluate(() => {
     window.setTimeout = new Proxy(window.setTimeout, {
       apply: (target, _receiver, values) =>
@@ -47,6 +46,7 @@ test('progress', async ({ page, captureScreen }) => {
 
   await clickButton(page, 'Generate');
   await page.getByRole('progressbar', { name: 'Writing the report' }).waitFor();
+  await originalSetTimeout.evaluate((setTimeout) => void Object.assign(window, { setTimeout }));
   await captureScreen('export-progress');
 });
 

@@ -88,6 +88,16 @@ describe('generateExport', () => {
     expect(fractions).toEqual([...fractions].sort((first, second) => first - second));
   });
 
+  it('lets a press of Cancel run while it renders', async () => {
+    const context = await createTestContext({ reactions });
+    const controller = new AbortController();
+    setTimeout(() => controller.abort());
+
+    const result = await startExport(context, { format: 'csv' }, { signal: controller.signal });
+
+    expect(result).toEqual({ ok: false, code: 'cancelled' });
+  });
+
   it.each(['reading', 'rendering'])('writes no file when cancelled while %s', async (stage) => {
     const context = await createTestContext({ reactions: buildReactions(620) });
     const controller = new AbortController();

@@ -21,8 +21,8 @@ import { updateSettings } from './settings-service';
 
 export const PRINT_TIMEOUT_MS = 120_000;
 
-/** The number of chunks that are rendered before the UI gets a turn. */
-const CHUNK_BATCH_SIZE = 400;
+/** Rendering returns to the event loop after this time, so that the UI can handle a press. */
+const TIME_SLICE_MS = 32;
 
 type GenerationErrorCode = ScopeErrorCode | 'options_invalid' | 'print_failed';
 
@@ -85,11 +85,13 @@ async function renderContent(
   task: ExportTask,
 ): Promise<string> {
   const chunks: string[] = [];
+  let sliceDeadline = 0;
   for (const chunk of await createChunkGenerator(context, report, task.options)) {
     chunks.push(chunk);
-    if (chunks.length % CHUNK_BATCH_SIZE === 0) {
+    if (performance.now() >= sliceDeadline) {
       advanceTask(task, 'rendering', chunks.length / report.reactions.length);
       await new Promise((resolve) => setTimeout(resolve));
+      sliceDeadline = performance.now() + TIME_SLICE_MS;
     }
   }
   advanceTask(task, 'rendering', 1);

@@ -1,4 +1,5 @@
 import { Info } from 'luxon';
+import { createCalendarDate } from '../time/calendar-date';
 import type { TimeFormatOptions } from '../time/time-format';
 import { MINUTE_MS, type Timestamp } from '../time/timestamp';
 import { FORMAT_LOCALE, getZone } from '../time/zoned-time';
@@ -31,7 +32,11 @@ export function formatReportTime(timestamp: Timestamp, options: TimeFormatOption
 export function formatLocalTimeCells(timestamp: Timestamp, timeZone: string): LocalTimeCells {
   const local = createLocalDate(timestamp, timeZone);
   return {
-    date: local.toISOString().slice(0, 'yyyy-MM-dd'.length),
+    date: createCalendarDate({
+      year: local.getUTCFullYear(),
+      month: local.getUTCMonth() + 1,
+      day: local.getUTCDate(),
+    }),
     time: formatTimeOfDay(local, true),
     offset: `UTC${getZone(timeZone).formatOffset(timestamp, 'short')}`,
     timeZone,

@@ -102,7 +102,7 @@ describe('the summary', () => {
   it.each([
     ['Suspected triggers', 'Pollen 3 75% Food 1 25% Dust 1 25%'],
     ['Symptoms', 'Itching 3 75% Rash 1 25% Breathing trouble 1 25%'],
-    ['Named triggers', 'Trigger Reactions Worst Peanut food 1 4 of 5'],
+    ['Named triggers', 'Trigger Reactions Worst Peanut (food) 1 4 of 5'],
     ['Medications taken', 'Medication Reactions Cetirizine 10 mg 1 Epinephrine 0.3 mg 1'],
   ])('has the section %s', (title, expected) => {
     expect(readSection(renderHtml({ reactions }), title)).toBe(expected);

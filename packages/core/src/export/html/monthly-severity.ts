@@ -1,20 +1,31 @@
 import { formatAverageSeverity, roundAverageSeverity } from '../../insights/insight-format';
-import type { MonthlySeverity } from '../../insights/time-counts';
+import { computeMonthlySeverities, type MonthlySeverity } from '../../insights/time-counts';
 import { MAX_SEVERITY } from '../../reaction/reaction';
 import type { DecimalSeparator } from '../../text/decimal';
 import { parseCalendarDate } from '../../time/calendar-date';
 import { formatCalendarDate } from '../../time/time-format';
+import type { Report } from '../report';
 import { MONTH_NAMES } from '../report-time';
 import { renderSection, renderTable } from './html-elements';
 import { buildHtml, type Html, type HtmlValue } from './html-template';
 
 /** A range of 365 days overlaps 13 months. More bars would have no room for their labels. */
-export const MAX_CHART_MONTH_COUNT = 13;
+const MAX_CHART_MONTH_COUNT = 13;
 
-const TITLE = 'Average severity by month';
 const GRID_LINE_SEVERITIES = [1, 3, 5];
 
-export function renderMonthChart(months: MonthlySeverity[], separator: DecimalSeparator): Html {
+export function renderMonthlySeverity({
+  reactions,
+  range,
+  timeZone,
+  decimalSeparator,
+}: Report): Html {
+  const months = computeMonthlySeverities(reactions, range, timeZone);
+  const renderMonths = months.length <= MAX_CHART_MONTH_COUNT ? renderMonthChart : renderMonthTable;
+  return renderSection('Average severity by month', renderMonths(months, decimalSeparator));
+}
+
+function renderMonthChart(months: MonthlySeverity[], separator: DecimalSeparator): Html {
   const gridLines = GRID_LINE_SEVERITIES.map(
     (severity) =>
       buildHtml`<div class="grid-line" style="bottom: ${formatHeight(severity)}"><span>${severity}</span></div>`,
@@ -27,11 +38,11 @@ export function renderMonthChart(months: MonthlySeverity[], separator: DecimalSe
       ${averageSeverity !== null && renderBar(averageSeverity, separator)}
     </div>`;
   });
-  return renderSection(TITLE, buildHtml`<div class="chart">${gridLines}${columns}</div>`);
+  return buildHtml`<div class="chart">${gridLines}${columns}</div>`;
 }
 
 /** Has a row for each year with a reaction, and a column for each month. */
-export function renderMonthTable(months: MonthlySeverity[], separator: DecimalSeparator): Html {
+function renderMonthTable(months: MonthlySeverity[], separator: DecimalSeparator): Html {
   const rowsByYear = new Map<number, HtmlValue[]>();
   for (const { startDate, averageSeverity } of months) {
     if (averageSeverity === null) continue;
@@ -40,8 +51,7 @@ export function renderMonthTable(months: MonthlySeverity[], separator: DecimalSe
     row[month] = renderAverage(averageSeverity, separator);
     rowsByYear.set(year, row);
   }
-  const table = renderTable('months', ['Year', ...MONTH_NAMES], [...rowsByYear.values()]);
-  return renderSection(TITLE, table);
+  return renderTable('months', ['Year', ...MONTH_NAMES], [...rowsByYear.values()]);
 }
 
 function renderBar(average: number, separator: DecimalSeparator): Html {

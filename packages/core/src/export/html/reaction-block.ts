@@ -1,4 +1,4 @@
-import type { Reaction, Severity } from '../../reaction/reaction';
+import { SEVERITIES, type Reaction, type Severity } from '../../reaction/reaction';
 import { SEVERITY_LEVEL_LABELS } from '../../reaction/reaction-labels';
 import {
   formatOmittedPhotos,
@@ -9,6 +9,10 @@ import {
 import type { Report, ReportPhotos } from '../report';
 import { formatReportTime } from '../report-time';
 import { buildHtml, type Html, type HtmlValue } from './html-template';
+
+const SEVERITY_TAGS = Object.fromEntries(
+  SEVERITIES.map((severity) => [severity, renderSeverityTag(severity)]),
+) as Record<Severity, Html>;
 
 export function renderReactionBlock(
   reaction: Reaction,
@@ -23,7 +27,7 @@ export function renderReactionBlock(
     renderPhotoField(reaction, photos),
   ];
   return buildHtml`<article>
-<header><h3>${headingParts.filter(Boolean).join(' · ')}</h3>${renderSeverityTag(severity)}</header>
+<header><h3>${headingParts.filter(Boolean).join(' · ')}</h3>${SEVERITY_TAGS[severity]}</header>
 <dl>${fields}</dl>
 </article>
 `;

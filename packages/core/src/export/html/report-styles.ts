@@ -52,7 +52,7 @@ const SUMMARY_RULES = buildHtml`
 .bar { position: absolute; bottom: 0; width: 100%; }
 .bar div { width: 70%; max-width: 3.2em; height: 100%; margin: auto; border-radius: 0.45em 0.45em 0 0; background: var(--fill); }
 .bar b { position: absolute; right: 0; bottom: 100%; left: 0; font-size: 0.92em; white-space: nowrap; }
-.months { table-layout: fixed; }
+.months { table-layout: fixed; font-size: 0.9em; line-height: 1.6; }
 .months th, .months td { padding: 1px; border: 0; text-align: center; }
 .months tr > :first-child { width: 3em; text-align: left; }
 .months div { border-radius: 0.35em; color: var(--on-container); background: var(--container); }
@@ -82,7 +82,7 @@ const MEDIA_RULES = buildHtml`
 @page { @bottom-right { content: counter(page) ' / ' counter(pages); font: 9px sans-serif; color: ${PALETTE.onSurfaceVariant}; } }
 @media print {
   body { font-size: 11.5px; }
-  main { max-width: none; padding: 0; }
+  main { max-width: none; padding: 0 1px; }
 }
 @media screen and (max-width: 720px) {
   body { font-size: 15px; }

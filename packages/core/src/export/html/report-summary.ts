@@ -3,44 +3,33 @@ import { formatShare } from '../../insights/insight-format';
 import { MIN_CHART_REACTION_COUNT } from '../../insights/insights';
 import { rankSymptomKinds, rankTriggerKinds, type KindCount } from '../../insights/kind-counts';
 import { rankMedications, rankTriggerNames } from '../../insights/name-counts';
-import { computeMonthlySeverities } from '../../insights/time-counts';
 import { SYMPTOM_KIND_LABELS, TRIGGER_KIND_LABELS } from '../../reaction/reaction-labels';
 import type { Report } from '../report';
 import { listReportFigures } from '../report-figures';
 import { renderSection } from './html-elements';
 import { buildHtml, type Html } from './html-template';
-import { MAX_CHART_MONTH_COUNT, renderMonthChart, renderMonthTable } from './monthly-severity';
+import { renderMonthlySeverity } from './monthly-severity';
 import { renderKindIcon } from './report-icons';
 import { renderMedications, renderSeriousReactions, renderTriggerNames } from './summary-tables';
 
 export function renderSummary(report: Report): Html {
-  const triggers = rankTriggerKinds(report.reactions);
-  const symptoms = rankSymptomKinds(report.reactions);
+  const { reactions } = report;
   const figures = listReportFigures(report).map(
     ({ label, text }) => buildHtml`<p><b>${text}</b> ${label}</p>`,
   );
   return buildHtml`<div class="figures">${figures}</div>
 <div class="columns">
-  ${renderKindCounts('Suspected triggers', triggers, TRIGGER_KIND_LABELS, report)}
-  ${renderKindCounts('Symptoms', symptoms, SYMPTOM_KIND_LABELS, report)}
+  ${renderKindCounts('Suspected triggers', rankTriggerKinds(reactions), TRIGGER_KIND_LABELS, report)}
+  ${renderKindCounts('Symptoms', rankSymptomKinds(reactions), SYMPTOM_KIND_LABELS, report)}
 </div>
-${renderMonthsAndNames(report)}
-${renderSeriousReactions(report)}`;
-}
-
-/** The bar chart takes one column, and the table of a longer range takes the full width. */
-function renderMonthsAndNames(report: Report): Html {
-  const { reactions, range, timeZone, decimalSeparator } = report;
-  const months = computeMonthlySeverities(reactions, range, timeZone);
-  const fitsBarChart = months.length <= MAX_CHART_MONTH_COUNT;
-  return buildHtml`<div class="columns">
+<div class="columns">
   <div>
-    ${hasCharts(report) && fitsBarChart && renderMonthChart(months, decimalSeparator)}
+    ${hasCharts(report) && renderMonthlySeverity(report)}
     ${renderMedications(rankMedications(reactions))}
   </div>
   ${renderTriggerNames(rankTriggerNames(reactions))}
 </div>
-${hasCharts(report) && !fitsBarChart && renderMonthTable(months, decimalSeparator)}`;
+${renderSeriousReactions(report)}`;
 }
 
 function renderKindCounts<Kind extends IconKind>(

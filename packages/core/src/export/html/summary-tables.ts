@@ -15,7 +15,7 @@ const MAX_DOSE_COUNT = 3;
 
 export function renderTriggerNames(triggerNames: TriggerNameCount[]): Html {
   const rows = triggerNames.map(({ label, kind, count, worstSeverity }) => [
-    buildHtml`${label} <span class="muted">${TRIGGER_KIND_LABELS[kind].toLowerCase()}</span>`,
+    buildHtml`${label} <span class="muted">(${TRIGGER_KIND_LABELS[kind].toLowerCase()})</span>`,
     count,
     formatSeverityScore(worstSeverity),
   ]);
