@@ -18,7 +18,7 @@ import {
 
 async function startSlowGeneration() {
   const services = await renderExport();
-  const { finishPrinting } = holdPrintJobs(services);
+  const finishPrinting = holdPrintJobs(services);
   await pressButtonTwice('Generate');
   return { services, finishPrinting };
 }

@@ -10,7 +10,7 @@ import { test } from '../support/preview-test';
 
 test('options, a finished PDF and a message that is too long', async ({ page, captureScreen }) => {
   await openExport(page, 90);
-  await captureScreen('export');
+  await captureScreen('export', { fullHeight: true });
 
   await clickButton(page, 'Generate');
   await page.getByText('Ready to share').waitFor();

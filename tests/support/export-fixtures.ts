@@ -104,17 +104,11 @@ export function parseCsvRows(csv: string) {
   return rows.map((row) => Object.fromEntries(headers.map((name, index) => [name, row[index]])));
 }
 
-/** Holds every print job until `finishPrinting` is called. */
+/** Holds every print job until the returned function is called. */
 export function holdPrintJobs({ printer }: FakeServices) {
   const { printToFile } = printer;
   let finishPrinting = () => {};
   const finished = new Promise<void>((resolve) => (finishPrinting = resolve));
-  const started = new Promise<void>((resolve) => {
-    printer.printToFile = async (html, layout) => {
-      resolve();
-      await finished;
-      return printToFile(html, layout);
-    };
-  });
-  return { started, finishPrinting };
+  printer.printToFile = (html, layout) => finished.then(() => printToFile(html, layout));
+  return finishPrinting;
 }

@@ -114,11 +114,11 @@ describe('generateExport', () => {
 describe('printing', () => {
   async function startHeldPrintJob() {
     const context = await createTestContext({ reactions });
-    const { started, finishPrinting } = holdPrintJobs(context);
+    const finishPrinting = holdPrintJobs(context);
     const controller = new AbortController();
     vi.useFakeTimers();
     const result = startExport(context, {}, { signal: controller.signal });
-    await started;
+    await vi.advanceTimersByTimeAsync(1);
     return { context, controller, result, finishPrinting };
   }
 

@@ -39,8 +39,7 @@ export function GenerateFooter({ generation, disabled }: GenerateFooterProps): R
       )}
       <ActionButton
         label={messages.export.generate}
-        loading={progress !== null}
-        disabled={disabled}
+        disabled={disabled || progress !== null}
         onPress={submitForm}
       />
     </>

@@ -1,17 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { Platform, type StyleProp, type ViewStyle } from 'react-native';
 import { ActionButton } from '@/components/ui/ActionButton';
-import { AppDialog } from '@/components/ui/AppDialog';
-import { AppText } from '@/components/ui/AppText';
 import { useServiceAction } from '@/hooks/use-service-action';
 import { messages } from '@/i18n/messages';
 import { composeExportMessage } from '@/services/export-sharing-service';
-import {
-  MAX_MESSAGE_LENGTHS,
-  type MessageChannel,
-  type MessageRequest,
-} from '@dockleaf/core/export/export-message';
+import type { MessageChannel, MessageRequest } from '@dockleaf/core/export/export-message';
 import type { Report } from '@dockleaf/core/export/report';
+import { LongMessageDialog } from './LongMessageDialog';
 
 const CHANNEL_ICONS = { email: 'mail-outline', sms: 'chatbubble-outline' } as const;
 
@@ -29,7 +24,7 @@ export function MessageButton({
   onShareFile,
   style,
 }: MessageButtonProps): ReactNode {
-  const { label, tooLongTitle, openError } = messages.export.channels[channel];
+  const { label, openError } = messages.export.channels[channel];
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const composeAction = useServiceAction(composeExportMessage, {
     errorMessages: { message_too_long: null, unexpected: openError },
@@ -61,29 +56,12 @@ export function MessageButton({
         style={style}
       />
       {isDialogOpen && (
-        <AppDialog
-          title={tooLongTitle}
-          onDismiss={closeDialog}
-          buttons={
-            <ActionButton variant="text" label={messages.common.cancel} onPress={closeDialog} />
-          }>
-          <AppText muted>
-            {messages.export.formatTooLongMessage(MAX_MESSAGE_LENGTHS[channel])}
-          </AppText>
-          <ActionButton
-            variant="tonal"
-            compact
-            icon={CHANNEL_ICONS[channel]}
-            label={messages.export.sendSummary}
-            onPress={() => composeMessage('summary')}
-          />
-          <ActionButton
-            compact
-            icon="share-outline"
-            label={messages.export.shareFile}
-            onPress={shareFile}
-          />
-        </AppDialog>
+        <LongMessageDialog
+          channel={channel}
+          onSendSummary={() => composeMessage('summary')}
+          onShareFile={shareFile}
+          onCancel={closeDialog}
+        />
       )}
     </>
   );
