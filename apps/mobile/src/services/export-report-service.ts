@@ -40,8 +40,11 @@ export async function loadReportPhotos(
 ): Promise<ReportPhotos> {
   const photos = new Map<string, string>();
   for (const fileName of reactions.flatMap(({ photoFileNames }) => photoFileNames)) {
-    const base64 = await files.readBase64(files.getFileUri('photos', fileName)).catch(logError);
-    if (base64) photos.set(fileName, base64);
+    try {
+      photos.set(fileName, await files.readBase64(files.getFileUri('photos', fileName)));
+    } catch (error) {
+      logError(error);
+    }
   }
   return photos;
 }
