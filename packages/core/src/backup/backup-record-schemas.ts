@@ -1,0 +1,65 @@
+import { z } from 'zod';
+import { CUSTOM_FIELD_TYPES, getNameKey, MIN_CHOICE_COUNT } from '../custom-field/custom-field';
+import { choicesSchema, fieldNameSchema } from '../custom-field/custom-field-schema';
+import { reminderSchema } from '../reminder/reminder-schema';
+import { EXPORT_FORMATS, MAX_REPORT_NAME_LENGTH } from '../settings/settings';
+import { createTextSchema } from '../text/text-schema';
+import type { BackupField, BackupReminder, ReportSettings } from './backup-format';
+
+/** The years 1 to 9999, which every date in the app is formatted for. */
+const MIN_TIMESTAMP = -62_135_596_800_000;
+const MAX_TIMESTAMP = 253_402_300_799_999;
+
+export const timestampSchema = z.int().min(MIN_TIMESTAMP).max(MAX_TIMESTAMP);
+
+export const idSchema = z.guid().toLowerCase();
+
+export const uncheckedListSchema = z.custom<unknown[]>(Array.isArray);
+
+/** Unlike `z.array`, stops at the first invalid item: millions of issues would exhaust memory. */
+export function createListSchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<Item[]> {
+  return uncheckedListSchema.transform((inputs, context) => {
+    const items: Item[] = [];
+    for (const input of inputs) {
+      const result = itemSchema.safeParse(input);
+      if (!result.success) {
+        context.addIssue('item_invalid');
+        return z.NEVER;
+      }
+      items.push(result.data);
+    }
+    return items;
+  });
+}
+
+export function hasDistinctValues(values: string[]): boolean {
+  return new Set(values).size === values.length;
+}
+
+export const reportSettingsSchema: z.ZodType<ReportSettings> = z.object({
+  reportName: createTextSchema(MAX_REPORT_NAME_LENGTH, 'report_name_too_long'),
+  lastExportFormat: z.enum(EXPORT_FORMATS),
+});
+
+/** `MAX_CHOICE_COUNT` does not apply, because a restore can combine choices beyond it. */
+const combinedChoicesSchema = createListSchema(choicesSchema.element).refine(
+  (choices) => choices.length >= MIN_CHOICE_COUNT && hasDistinctValues(choices.map(getNameKey)),
+);
+
+export const backupFieldSchema: z.ZodType<BackupField> = z
+  .object({
+    id: idSchema,
+    name: fieldNameSchema,
+    type: z.enum(CUSTOM_FIELD_TYPES),
+    choices: combinedChoicesSchema.nullable(),
+    archived: z.boolean(),
+  })
+  .refine(({ type, choices }) => (type === 'choice') === (choices !== null), { path: ['choices'] });
+
+const weekdaysSchema = reminderSchema.shape.weekdays;
+
+export const backupReminderSchema: z.ZodType<BackupReminder> = reminderSchema.extend({
+  id: idSchema,
+  weekdays: createListSchema(weekdaysSchema.element).pipe(weekdaysSchema),
+  enabled: z.boolean(),
+});
