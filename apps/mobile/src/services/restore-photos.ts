@@ -1,0 +1,53 @@
+import { estimateWork, type AdvanceProgress } from '@dockleaf/core/backup/backup-progress';
+import { extractBackupPhoto, type BackupArchive } from '@dockleaf/core/backup/backup-reader';
+import type { Reaction } from '@dockleaf/core/reaction/reaction';
+import type { ServiceContext } from './app-services';
+
+interface PhotoRename {
+  archivedName: string;
+  fileName: string;
+}
+
+/**
+ * Gives each photo a new name, so that a name in the archive cannot select a path or overwrite a
+ * photo on the phone.
+ */
+export function renamePhotos(
+  archivedReactions: Reaction[],
+  generateId: () => string,
+): { reactions: Reaction[]; photoRenames: PhotoRename[] } {
+  const photoRenames: PhotoRename[] = [];
+
+  function renamePhoto(archivedName: string): string {
+    const fileName = `${generateId()}.jpg`;
+    photoRenames.push({ archivedName, fileName });
+    return fileName;
+  }
+
+  const reactions = archivedReactions.map((reaction) => ({
+    ...reaction,
+    photoFileNames: reaction.photoFileNames.map(renamePhoto),
+  }));
+  return { reactions, photoRenames };
+}
+
+export async function extractPhotos(
+  archive: BackupArchive,
+  photoRenames: PhotoRename[],
+  advanceProgress: AdvanceProgress,
+): Promise<void> {
+  for (const { archivedName, fileName } of photoRenames) {
+    await extractBackupPhoto(archive, archivedName, archive.files.getFileUri('photos', fileName));
+    await advanceProgress(estimateWork({ photoCount: 1 }));
+  }
+}
+
+/** Runs no SQL, so it also works when the database is what made the restore fail. */
+export async function deletePhotos(
+  { files, logError }: ServiceContext,
+  fileNames: string[],
+): Promise<void> {
+  for (const fileName of fileNames) {
+    await files.deleteFile(files.getFileUri('photos', fileName)).catch(logError);
+  }
+}
