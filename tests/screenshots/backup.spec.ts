@@ -1,0 +1,154 @@
+import type { Page } from '@playwright/test';
+import { generateSampleReactions } from '@dockleaf/dev/sampleReactions';
+import { readBackupV1 } from '../fixtures/backup-v1';
+import { buildBackupFile, readBackupJson } from '../support/backup-files';
+import { buildCustomField, buildReminder, TEST_TIME, TEST_TIME_ZONE } from '../support/fixtures';
+import { clickButton, openJournal, relaunchAt } from '../support/preview-actions';
+import {
+  chooseBackupFile,
+  openBackupScreen,
+  openRestoreScreen,
+} from '../support/preview-backup-actions';
+import { test } from '../support/preview-test';
+
+const reactions = generateSampleReactions({
+  reactionCount: 148,
+  currentTime: TEST_TIME,
+  timeZone: TEST_TIME_ZONE,
+});
+
+/** An operation waits for a timer of 0 ms after each progress report, so it stops at the first. */
+function suspendProgress(page: Page) {
+  return page.evaluate(() => {
+    const startTimer = window.setTimeout;
+    Object.assign(window, {
+      setTimeout: (handler: TimerHandler, delayMs?: number) =>
+        delayMs === 0 ? 0 : startTimer(handler, delayMs),
+    });
+  });
+}
+
+async function restoreFile(page: Page) {
+  await clickButton(page, 'Restore');
+  await page.getByText('Backup restored').waitFor();
+}
+
+test('Backup', async ({ page, captureScreen }) => {
+  await openJournal(page, { reactionCount: 160 });
+  await page.getByText('Time for a backup').waitFor();
+  await captureScreen('backup-prompt');
+
+  await clickButton(page, 'Back up now');
+  await captureScreen('backup', { fullHeight: true });
+
+  await clickButton(page, 'Create backup');
+  await page.getByText('Did you save the file?').waitFor();
+  await captureScreen('backup-confirmation', { fullHeight: true });
+
+  await clickButton(page, 'Yes, I saved it');
+  await page.getByText('Every reaction is in a backup.').waitFor();
+  await captureScreen('backup-confirmed');
+});
+
+test('Backup progress', async ({ page, captureScreen }) => {
+  await openJournal(page, { reactionCount: 800 });
+  await openBackupScreen(page);
+  await suspendProgress(page);
+  await clickButton(page, 'Create backup');
+  await page.getByText('63%').waitFor();
+  await captureScreen('backup-progress', { fullHeight: true });
+});
+
+test('Backup error', async ({ page, captureScreen }) => {
+  await openJournal(page);
+  await openBackupScreen(page);
+  await captureScreen('backup-empty');
+
+  await page.evaluate(() => Reflect.deleteProperty(TextEncoder.prototype, 'encode'));
+  await clickButton(page, 'Create backup');
+  await page.getByText(/wasn’t created/).waitFor();
+  await captureScreen('backup-error');
+});
+
+test('Restore', async ({ page, captureScreen }) => {
+  await openJournal(page);
+  await openRestoreScreen(page);
+  await captureScreen('restore', { fullHeight: true });
+
+  await chooseBackupFile(page, buildBackupFile({ reactions: [...reactions, { id: 0 }] }));
+  await page.getByText(/invalid record/).waitFor();
+  await captureScreen('restore-rejected', { fullHeight: true });
+
+  await chooseBackupFile(page, readBackupV1());
+  await page.getByText('What will change').waitFor();
+  await captureScreen('restore-preview');
+
+  await restoreFile(page);
+  await captureScreen('restore-done');
+
+  await clickButton(page, 'Back');
+  await clickButton(page, /^Restore from a backup/);
+  await chooseBackupFile(page, readBackupV1());
+  await page.getByText('Nothing to restore').waitFor();
+  await captureScreen('restore-nothing');
+});
+
+test('Restore with conflicts', async ({ page, captureScreen }) => {
+  const [firstReaction, ...otherReactions] = reactions;
+  const reminders = Array.from({ length: 10 }, (_, index) =>
+    buildReminder({ label: 'Check-in', time: `${10 + index}:00` }),
+  );
+  await openJournal(page, { notificationPermission: 'denied' });
+  await openRestoreScreen(page);
+  await chooseBackupFile(
+    page,
+    buildBackupFile({ ...readBackupJson(readBackupV1()), reactions: reactions.slice(0, 20) }),
+  );
+  await restoreFile(page);
+  await clickButton(page, 'Back');
+  await clickButton(page, /^Restore from a backup/);
+
+  await chooseBackupFile(
+    page,
+    buildBackupFile({
+      reminders,
+      reactions: [{ ...firstReaction, updatedAt: TEST_TIME }, ...otherReactions],
+      customFields: [
+        buildCustomField({ name: 'Temperature' }),
+        buildCustomField({ name: 'Sleep', type: 'choice', choices: ['Good', 'Fair'] }),
+      ],
+    }),
+  );
+  await page.getByText('What will change').waitFor();
+  await captureScreen('restore-preview-conflicts', { fullHeight: true });
+
+  await restoreFile(page);
+  await captureScreen('restore-done-conflicts', { fullHeight: true });
+});
+
+test('Restore progress while checking', async ({ page, captureScreen }) => {
+  await openJournal(page);
+  await openRestoreScreen(page);
+  await suspendProgress(page);
+  await chooseBackupFile(page, readBackupV1());
+  await page.getByText('Checking the file').waitFor();
+  await captureScreen('restore-checking');
+});
+
+test('Restore progress while writing', async ({ page, captureScreen }) => {
+  await openJournal(page);
+  await openRestoreScreen(page);
+  await chooseBackupFile(page, readBackupV1());
+  await page.getByText('What will change').waitFor();
+  await suspendProgress(page);
+  await clickButton(page, 'Restore');
+  await page.getByText('Restoring your journal').waitFor();
+  await captureScreen('restore-progress');
+});
+
+test('Restore locked', async ({ page, captureScreen }) => {
+  await openJournal(page, { billingState: 'free' });
+  await relaunchAt(page, '/settings/backup/restore');
+  await clickButton(page, 'Close');
+  await captureScreen('restore-locked');
+});
