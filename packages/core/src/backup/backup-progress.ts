@@ -1,6 +1,6 @@
 import { BackupError } from './backup-error';
 
-/** Each report costs a frame on a phone, so an operation makes at most 50. */
+/** Each report costs a frame on a phone, so an operation makes about 50. */
 const MIN_REPORTED_STEP = 0.02;
 /** An estimate of how many reactions take as long to process as one photo. */
 const PHOTO_WORK = 100;

@@ -136,6 +136,14 @@ describe('size limits', () => {
     expect(await readFile(file)).toMatchObject({ code: 'size_limit_exceeded' });
   });
 
+  it('rejects millions of tiny records without parsing them', async () => {
+    const unterminatedJson = strToU8(`{"reactions":[${'{},'.repeat(3_000_000)}`);
+
+    expect(await readFile(zipDocument(unterminatedJson))).toMatchObject({
+      code: 'size_limit_exceeded',
+    });
+  });
+
   /** Returns the result, and the last offset from which the reader read the first entry's data. */
   async function traceReads(file: Uint8Array, dataEndOffset: number) {
     const files = createFakeFileStore();

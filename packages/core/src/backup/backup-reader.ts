@@ -15,6 +15,7 @@ import {
   type AdvanceProgress,
   type ProgressObserver,
 } from './backup-progress';
+import { createComplexityCheck } from './json-complexity';
 import { listZipEntries, type ZipEntry, type ZipSource } from './zip-directory';
 import { readZipEntry } from './zip-entry-reader';
 
@@ -80,8 +81,10 @@ async function readJsonEntry(
   advanceProgress: AdvanceProgress,
 ): Promise<unknown> {
   const content = new Uint8Array(entry.size);
+  const checkComplexity = createComplexityCheck();
   let offset = 0;
   for await (const chunk of readZipEntry(source, entry)) {
+    checkComplexity(chunk);
     content.set(chunk, offset);
     offset += chunk.length;
     await advanceProgress(chunk.length);

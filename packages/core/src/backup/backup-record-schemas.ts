@@ -1,9 +1,8 @@
 import { z } from 'zod';
 import { CUSTOM_FIELD_TYPES, getNameKey, MIN_CHOICE_COUNT } from '../custom-field/custom-field';
 import { choicesSchema, fieldNameSchema } from '../custom-field/custom-field-schema';
+import { exportOptionsSchema } from '../export/export-options';
 import { reminderSchema } from '../reminder/reminder-schema';
-import { EXPORT_FORMATS, MAX_REPORT_NAME_LENGTH } from '../settings/settings';
-import { createTextSchema } from '../text/text-schema';
 import type { BackupField, BackupReminder, ReportSettings } from './backup-format';
 
 /** The years 1 to 9999, which every date in the app is formatted for. */
@@ -37,8 +36,8 @@ export function hasDistinctValues(values: string[]): boolean {
 }
 
 export const reportSettingsSchema: z.ZodType<ReportSettings> = z.object({
-  reportName: createTextSchema(MAX_REPORT_NAME_LENGTH, 'report_name_too_long'),
-  lastExportFormat: z.enum(EXPORT_FORMATS),
+  reportName: exportOptionsSchema.shape.reportName,
+  lastExportFormat: exportOptionsSchema.shape.format,
 });
 
 /** `MAX_CHOICE_COUNT` does not apply, because a restore can combine choices beyond it. */

@@ -1,4 +1,5 @@
 import { getNameKey, MAX_FIELD_NAME_LENGTH, type CustomField } from '../custom-field/custom-field';
+import { findUniqueName } from '../export/unique-name';
 import type { CustomValue } from '../reaction/reaction';
 import type { BackupDocument, BackupField } from './backup-format';
 import { matchCustomFields } from './field-matching';
@@ -68,11 +69,11 @@ function getActiveNameKeys(fields: BackupField[]): Set<string> {
 
 /** Returns the first unused one of `Meal (2)`, `Meal (3)` and so on. */
 function createDistinctName(name: string, usedNameKeys: Set<string>): string {
-  for (let copyNumber = 2; ; copyNumber += 1) {
+  function appendNumber(copyNumber: number): string {
     const suffix = ` (${copyNumber})`;
-    const candidate = truncateText(name, MAX_FIELD_NAME_LENGTH - suffix.length) + suffix;
-    if (!usedNameKeys.has(getNameKey(candidate))) return candidate;
+    return truncateText(name, MAX_FIELD_NAME_LENGTH - suffix.length) + suffix;
   }
+  return findUniqueName(name, appendNumber, (candidate) => usedNameKeys.has(getNameKey(candidate)));
 }
 
 /** Never ends with half of a surrogate pair. */
