@@ -8,7 +8,7 @@ import { queryShareButton, renderExport } from '../support/render-export';
 import { injectStatementFailure } from '../support/test-connection';
 import { enterText, pressButton, pressControl, resumeAppAfter } from '../support/user-actions';
 
-const NAME_LABEL = 'Name on report (optional)';
+const NAME_LABEL = 'Name on report';
 
 function buildReactionsDaysAgo(dayCounts: number[]) {
   return dayCounts.map((dayCount) => buildReaction({ startedAt: TEST_TIME - dayCount * DAY_MS }));

@@ -6,7 +6,6 @@ import {
   RELIEF_KIND_LABELS,
   SEVERITY_LEVEL_LABELS,
   SYMPTOM_KIND_LABELS,
-  TRIGGER_KIND_LABELS,
 } from '../reaction/reaction-labels';
 import { LIST_SEPARATOR, type Report } from './report';
 import type { LocalTimeCells } from './report-time';
@@ -28,7 +27,7 @@ const STANDARD_COLUMNS: CsvColumn[] = [
   ['Severity label', ({ severity }) => SEVERITY_LEVEL_LABELS[severity]],
   ['Duration (min)', ({ durationMin }) => durationMin],
   ['Ongoing', ({ ongoing }) => (ongoing ? 'Yes' : 'No')],
-  ['Triggers', ({ triggers }) => joinKinds(triggers.map(({ kind }) => TRIGGER_KIND_LABELS[kind]))],
+  ['Triggers', ({ triggers }) => joinItems(triggers.map(({ kind }) => kind))],
   [
     'Trigger details',
     ({ triggers }) => joinItems(triggers.map(({ kind, detail }) => detail && `${kind}: ${detail}`)),
@@ -68,10 +67,12 @@ function getCustomCell({ customValues }: Reaction, field: CustomField): CsvCell 
   return customValue ? formatCustomValue(field, customValue.value, '.') : null;
 }
 
+/** Lists a kind once, although a reaction has one relief for each medication. */
 function joinKinds(labels: string[]): string {
-  return joinItems([...new Set(labels)]).toLowerCase();
+  const distinctLabels = labels.filter((label, index) => labels.indexOf(label) === index);
+  return distinctLabels.join(LIST_SEPARATOR).toLowerCase();
 }
 
-function joinItems(items: (string | null)[]): string {
-  return items.filter(Boolean).join(LIST_SEPARATOR);
+function joinItems(items: (string | null)[]): CsvCell {
+  return items.filter(Boolean).join(LIST_SEPARATOR) || null;
 }

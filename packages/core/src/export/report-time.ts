@@ -1,4 +1,4 @@
-import { Info } from 'luxon';
+import { FixedOffsetZone, Info } from 'luxon';
 import { createCalendarDate } from '../time/calendar-date';
 import type { TimeFormatOptions } from '../time/time-format';
 import { MINUTE_MS, type Timestamp } from '../time/timestamp';
@@ -31,6 +31,7 @@ export function formatReportTime(timestamp: Timestamp, options: TimeFormatOption
 
 export function formatLocalTimeCells(timestamp: Timestamp, timeZone: string): LocalTimeCells {
   const local = createLocalDate(timestamp, timeZone);
+  const offsetZone = FixedOffsetZone.instance((local.getTime() - timestamp) / MINUTE_MS);
   return {
     date: createCalendarDate({
       year: local.getUTCFullYear(),
@@ -38,7 +39,7 @@ export function formatLocalTimeCells(timestamp: Timestamp, timeZone: string): Lo
       day: local.getUTCDate(),
     }),
     time: formatTimeOfDay(local, true),
-    offset: `UTC${getZone(timeZone).formatOffset(timestamp, 'short')}`,
+    offset: `UTC${offsetZone.formatOffset(timestamp, 'short')}`,
     timeZone,
   };
 }

@@ -51,6 +51,7 @@ export function ContentFields({
       <FormTextField<ExportOptions>
         name="reportName"
         label={messages.export.reportName}
+        placeholder={messages.export.reportNamePlaceholder}
         errorMessages={messages.export.fieldErrors}
         autoCapitalize="words"
         autoCorrect={false}

@@ -37,7 +37,8 @@ export const exportMessages = {
   formatPhotoLimit: (maxCount: number, maxSize: string, photoCount: number) =>
     `Up to ${maxCount} photos or ${maxSize} · ${photoCount} in range`,
   photoLimitExceeded: PHOTO_LIMIT,
-  reportName: 'Name on report (optional)',
+  reportName: 'Name on report',
+  reportNamePlaceholder: 'Optional',
   fieldErrors: { report_name_too_long: NAME_TOO_LONG },
   rememberError: 'The format and name couldn’t be saved for next time.',
   generate: 'Generate',
