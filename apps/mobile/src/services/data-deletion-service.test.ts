@@ -219,6 +219,16 @@ describe('a failure', () => {
     });
   });
 
+  it('of one photo does not keep the other photos', async () => {
+    const context = await createFilledContext();
+    await context.files.writeFile(context.files.getFileUri('photos', 'second.jpg'), MARKER);
+    vi.spyOn(context.files, 'deleteFile').mockRejectedValueOnce(error);
+
+    await deleteAllLocalData(context, 'DELETE');
+
+    expect(await context.files.listFileNames('photos')).toEqual(['file.jpg']);
+  });
+
   it('is reported when a step exceeds the timeout', async () => {
     const context = await createFilledContext();
     context.files.deleteTemporaryFiles = () => new Promise(() => {});

@@ -62,9 +62,8 @@ async function runCleanupSteps(context: ServiceContext): Promise<void> {
 }
 
 async function deletePhotoFiles({ files }: ServiceContext): Promise<void> {
-  for (const fileName of await files.listFileNames('photos')) {
-    await files.deleteFile(files.getFileUri('photos', fileName));
-  }
+  const fileNames = await files.listFileNames('photos');
+  await Promise.all(fileNames.map((name) => files.deleteFile(files.getFileUri('photos', name))));
 }
 
 function resetStores({ stores, clock, deviceInfo }: ServiceContext): void {
