@@ -59,5 +59,5 @@ export function FieldOrderList({ activeFields }: FieldOrderListProps): ReactNode
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: SPACING.xs },
+  buttons: { flexDirection: 'row', gap: SPACING.xs, marginHorizontal: -SPACING.sm },
 });

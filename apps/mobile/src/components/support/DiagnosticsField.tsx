@@ -18,7 +18,6 @@ export function DiagnosticsField(): ReactNode {
   return (
     <RowGroup>
       <ToggleRow
-        icon="construct-outline"
         title={messages.support.attachDiagnostics}
         subtitle={messages.support.diagnosticsHint}
         value={field.value}
