@@ -16,6 +16,16 @@ async function openDeletionScreen(confirmationText = 'DELETE') {
   return services;
 }
 
+describe('Back up first', () => {
+  it('opens the backup screen', async () => {
+    await openDeletionScreen();
+
+    await pressButton('Back up first');
+
+    expect(screen.getByRole('button', { name: 'Create backup' })).toBeOnTheScreen();
+  });
+});
+
 describe('Delete everything', () => {
   it('is disabled until DELETE is typed', async () => {
     await openDeletionScreen('DELET');
