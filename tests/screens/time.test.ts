@@ -40,6 +40,31 @@ describe('after midnight passes', () => {
     expect(screen.getByLabelText('Start time: 12:05 AM')).toBeOnTheScreen();
   });
 
+  it('moves the start time of an open, unchanged form on', async () => {
+    const services = await renderApp({ initialUrl: '/reaction/new' });
+
+    await resumeAppAfter(services, DAY_MS);
+
+    expect(screen.getByLabelText('Start date: Today')).toBeOnTheScreen();
+  });
+
+  it('does not count the moved start time as a change', async () => {
+    await resumeAppAfter(await renderApp({ initialUrl: '/reaction/new' }), DAY_MS);
+
+    await pressButton('Cancel');
+
+    expect(screen).toHavePathname('/');
+  });
+
+  it('keeps the start time of a form that has changes', async () => {
+    const services = await renderApp({ initialUrl: '/reaction/new' });
+    await pressButton('Rash');
+
+    await resumeAppAfter(services, DAY_MS);
+
+    expect(screen.getByLabelText('Start date: Yesterday')).toBeOnTheScreen();
+  });
+
   it('moves a date preset on', async () => {
     const oldestMatch = buildReaction({ startedAt: parseLocalTime('2027-05-06T12:00') });
     const services = await renderApp({ reactions: [oldestMatch] });

@@ -40,6 +40,8 @@ export const test = baseTest.extend<PreviewOptions & PreviewFixtures>({
 
       await applyTextScale(page, textScale);
       if (fullHeight) await fitViewportToContent(page);
+      // A render that overlaps `emulateMedia` makes Chromium drop the media query's change event.
+      await page.waitForTimeout(ANIMATION_SETTLE_MS);
       for (const colorScheme of ['dark', 'light'] as const) {
         await page.emulateMedia({ colorScheme });
         await page.waitForTimeout(ANIMATION_SETTLE_MS);

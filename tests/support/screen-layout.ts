@@ -49,7 +49,8 @@ export async function applyTextScale(page: Page, textScale: number) {
 export async function fitViewportToContent(page: Page) {
   const overflowHeight = await page.evaluate(() => {
     const scrollViews = [...document.querySelectorAll('div')].filter(
-      (element) => getComputedStyle(element).overflowY === 'auto',
+      (element) =>
+        getComputedStyle(element).overflowY === 'auto' && !element.closest('[aria-hidden=true]'),
     );
     return Math.max(0, ...scrollViews.map((view) => view.scrollHeight - view.clientHeight));
   });

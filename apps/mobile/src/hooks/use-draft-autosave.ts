@@ -5,6 +5,11 @@ import type { EditorSession } from '@/services/editor-service';
 import type { ReactionFormValues } from '@dockleaf/core/reaction/reaction-form';
 import { useServices } from './use-services';
 
+interface FormChange {
+  values: ReactionFormValues;
+  defaultValues?: unknown;
+}
+
 /** Stores each change of the form as a draft, and returns whether there are unsaved changes. */
 export function useDraftAutosave(session: EditorSession, isEnabled: boolean): boolean {
   const context = useServices();
@@ -13,10 +18,9 @@ export function useDraftAutosave(session: EditorSession, isEnabled: boolean): bo
 
   useEffect(() => {
     if (!isEnabled) return;
-    const initialJson = JSON.stringify(session.initialValues);
 
-    function storeDraft({ values }: { values: ReactionFormValues }): void {
-      const isChanged = session.isDraft || JSON.stringify(values) !== initialJson;
+    function storeDraft({ values, defaultValues }: FormChange): void {
+      const isChanged = session.isDraft || JSON.stringify(values) !== JSON.stringify(defaultValues);
       setHasUnsavedChanges(isChanged);
       // The form mutates `values` in place, and the write is queued behind the database lock.
       const write = isChanged

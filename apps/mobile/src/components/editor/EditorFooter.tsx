@@ -9,6 +9,7 @@ import { useDraftAutosave } from '@/hooks/use-draft-autosave';
 import type { PhotoImport } from '@/hooks/use-photo-import';
 import { useServiceAction } from '@/hooks/use-service-action';
 import { useServices } from '@/hooks/use-services';
+import { useStartTimeRefresh } from '@/hooks/use-start-time-refresh';
 import { messages } from '@/i18n/messages';
 import { discardDraft } from '@/services/draft-service';
 import { saveReaction, type EditorSession } from '@/services/editor-service';
@@ -27,6 +28,7 @@ export function EditorFooter({ session, photoImport }: EditorFooterProps): React
   const { handleSubmit } = useFormContext<ReactionFormValues>();
   const [isSaved, setIsSaved] = useState(false);
   const hasUnsavedChanges = useDraftAutosave(session, !isSaved);
+  useStartTimeRefresh(session.isNew && !hasUnsavedChanges);
   const importState = photoImport.state;
   const isImporting = importState.status === 'importing';
 
