@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { PHOTO_CACHE_NAME } from '@dockleaf/dev/browserFileStore';
 import { generateSampleReactions } from '@dockleaf/dev/sampleReactions';
 import { readBackupV1 } from '../fixtures/backup-v1';
 import { buildBackupFile, readBackupJson } from '../support/backup-files';
@@ -17,15 +18,26 @@ const reactions = generateSampleReactions({
   timeZone: TEST_TIME_ZONE,
 });
 
-/** An operation waits for a timer of 0 ms after each progress report, so it stops at the first. */
-function suspendProgress(page: Page) {
-  return page.evaluate(() => {
-    const startTimer = window.setTimeout;
+/** An operation waits for a timer of 0 ms after each progress report. Dropping it stops the meter. */
+async function freezeProgress(page: Page, startOperation: () => Promise<void>) {
+  const originalTimers = await page.evaluateHandle(() => {
+    const { setTimeout } = window;
     Object.assign(window, {
       setTimeout: (handler: TimerHandler, delayMs?: number) =>
-        delayMs === 0 ? 0 : startTimer(handler, delayMs),
+        delayMs === 0 ? 0 : setTimeout(handler, delayMs),
     });
+    return { setTimeout };
   });
+  await startOperation();
+  await page.getByText(/^[1-9]\d*%$/).waitFor();
+  await originalTimers.evaluate((timers) => void Object.assign(window, timers));
+}
+
+async function previewBackupV1(page: Page) {
+  await openJournal(page);
+  await openRestoreScreen(page);
+  await chooseBackupFile(page, readBackupV1());
+  await page.getByText('What will change').waitFor();
 }
 
 async function restoreFile(page: Page) {
@@ -53,9 +65,7 @@ test('Backup', async ({ page, captureScreen }) => {
 test('Backup progress', async ({ page, captureScreen }) => {
   await openJournal(page, { reactionCount: 800 });
   await openBackupScreen(page);
-  await suspendProgress(page);
-  await clickButton(page, 'Create backup');
-  await page.getByText('63%').waitFor();
+  await freezeProgress(page, () => clickButton(page, 'Create backup'));
   await captureScreen('backup-progress', { fullHeight: true });
 });
 
@@ -68,6 +78,24 @@ test('Backup error', async ({ page, captureScreen }) => {
   await clickButton(page, 'Create backup');
   await page.getByText(/wasn’t created/).waitFor();
   await captureScreen('backup-error');
+});
+
+test('Backup with missing photos', async ({ page, captureScreen }) => {
+  await previewBackupV1(page);
+  await restoreFile(page);
+  await page.evaluate((cacheName) => caches.delete(cacheName), PHOTO_CACHE_NAME);
+  await relaunchAt(page, '/settings/backup');
+  await clickButton(page, 'Create backup');
+  await page.getByText(/no longer on this phone/).waitFor();
+  await captureScreen('backup-missing-photos', { fullHeight: true });
+});
+
+test('Restore error', async ({ page, captureScreen }) => {
+  await previewBackupV1(page);
+  await page.evaluate(() => Reflect.deleteProperty(Cache.prototype, 'put'));
+  await clickButton(page, 'Restore');
+  await page.getByText(/Nothing was restored/).waitFor();
+  await captureScreen('restore-error');
 });
 
 test('Restore', async ({ page, captureScreen }) => {
@@ -129,20 +157,13 @@ test('Restore with conflicts', async ({ page, captureScreen }) => {
 test('Restore progress while checking', async ({ page, captureScreen }) => {
   await openJournal(page);
   await openRestoreScreen(page);
-  await suspendProgress(page);
-  await chooseBackupFile(page, readBackupV1());
-  await page.getByText('Checking the file').waitFor();
+  await freezeProgress(page, () => chooseBackupFile(page, readBackupV1()));
   await captureScreen('restore-checking');
 });
 
 test('Restore progress while writing', async ({ page, captureScreen }) => {
-  await openJournal(page);
-  await openRestoreScreen(page);
-  await chooseBackupFile(page, readBackupV1());
-  await page.getByText('What will change').waitFor();
-  await suspendProgress(page);
-  await clickButton(page, 'Restore');
-  await page.getByText('Restoring your journal').waitFor();
+  await previewBackupV1(page);
+  await freezeProgress(page, () => clickButton(page, 'Restore'));
   await captureScreen('restore-progress');
 });
 

@@ -3,6 +3,7 @@ import { createCustomValueSchema } from '../custom-field/custom-value-schema';
 import {
   ENVIRONMENT_SETTINGS,
   MAX_MEDICATION_COUNT,
+  MAX_PHOTO_COUNT,
   RELIEF_KINDS,
   SYMPTOM_KINDS,
   TRIGGER_KINDS,
@@ -29,25 +30,25 @@ import {
 
 const optionalTextSchema = shortTextSchema.nullable();
 
-const triggersSchema = createListSchema(
-  z.object({ kind: z.enum(TRIGGER_KINDS), detail: optionalTextSchema }),
-)
+const triggerSchema = z.object({ kind: z.enum(TRIGGER_KINDS), detail: optionalTextSchema });
+const triggersSchema = createListSchema(triggerSchema, TRIGGER_KINDS.length)
   .refine((triggers) => hasDistinctValues(listKinds(triggers)))
   .transform((triggers) => sortByKind(triggers, TRIGGER_KINDS));
 
-const symptomsSchema = createListSchema(z.enum(SYMPTOM_KINDS)).transform((symptoms) =>
-  SYMPTOM_KINDS.filter((kind) => symptoms.includes(kind)),
+const symptomsSchema = createListSchema(z.enum(SYMPTOM_KINDS), SYMPTOM_KINDS.length).transform(
+  (symptoms) => SYMPTOM_KINDS.filter((kind) => symptoms.includes(kind)),
 );
 
-const reliefsSchema = createListSchema(
-  z.object({
-    kind: z.enum(RELIEF_KINDS),
-    medicationName: optionalTextSchema,
-    dose: optionalTextSchema,
-  }),
-)
+const reliefSchema = z.object({
+  kind: z.enum(RELIEF_KINDS),
+  medicationName: optionalTextSchema,
+  dose: optionalTextSchema,
+});
+const reliefsSchema = createListSchema(reliefSchema, MAX_MEDICATION_COUNT + RELIEF_KINDS.length)
   .refine(hasValidReliefs)
   .transform((reliefs) => sortByKind(reliefs, RELIEF_KINDS));
+
+const photosSchema = createListSchema(z.string(), MAX_PHOTO_COUNT).pipe(photoFileNamesSchema);
 
 /** The Editor's rules, except that the start may be in the future: phones' clocks can differ. */
 export function createBackupReactionSchema(fields: BackupField[]): z.ZodType<Reaction> {
@@ -68,7 +69,7 @@ export function createBackupReactionSchema(fields: BackupField[]): z.ZodType<Rea
       symptoms: symptomsSchema,
       reliefs: reliefsSchema,
       customValues: createCustomValuesSchema(fields),
-      photoFileNames: createListSchema(photoFileNamesSchema.element).pipe(photoFileNamesSchema),
+      photoFileNames: photosSchema,
     })
     .refine(({ ongoing, durationMin }) => !ongoing || durationMin === null, {
       path: ['durationMin'],
@@ -92,7 +93,7 @@ function createCustomValuesSchema(fields: BackupField[]): z.ZodType<CustomValue[
       context.addIssue('custom_value_invalid');
       return z.NEVER;
     });
-  return createListSchema(customValueSchema).refine((values) =>
+  return createListSchema(customValueSchema, fields.length).refine((values) =>
     hasDistinctValues(values.map(({ fieldId }) => fieldId)),
   );
 }
@@ -114,5 +115,5 @@ function sortByKind<Item extends { kind: string }>(
   items: Item[],
   kinds: readonly string[],
 ): Item[] {
-  return kinds.flatMap((kind) => items.filter((item) => item.kind === kind));
+  return [...items].sort((first, second) => kinds.indexOf(first.kind) - kinds.indexOf(second.kind));
 }

@@ -3,7 +3,13 @@ import { CUSTOM_FIELD_TYPES, getNameKey, MIN_CHOICE_COUNT } from '../custom-fiel
 import { choicesSchema, fieldNameSchema } from '../custom-field/custom-field-schema';
 import { exportOptionsSchema } from '../export/export-options';
 import { reminderSchema } from '../reminder/reminder-schema';
-import type { BackupField, BackupReminder, ReportSettings } from './backup-format';
+import { WEEKDAYS } from '../time/weekday';
+import {
+  MAX_BACKUP_CHOICE_COUNT,
+  type BackupField,
+  type BackupReminder,
+  type ReportSettings,
+} from './backup-format';
 
 /** The years 1 to 9999, which every date in the app is formatted for. */
 const MIN_TIMESTAMP = -62_135_596_800_000;
@@ -15,20 +21,14 @@ export const idSchema = z.guid().toLowerCase();
 
 export const uncheckedListSchema = z.custom<unknown[]>(Array.isArray);
 
-/** Unlike `z.array`, stops at the first invalid item: millions of issues would exhaust memory. */
-export function createListSchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<Item[]> {
-  return uncheckedListSchema.transform((inputs, context) => {
-    const items: Item[] = [];
-    for (const input of inputs) {
-      const result = itemSchema.safeParse(input);
-      if (!result.success) {
-        context.addIssue('item_invalid');
-        return z.NEVER;
-      }
-      items.push(result.data);
-    }
-    return items;
-  });
+/** Checks the length first. `z.array` would collect an issue for each of millions of items. */
+export function createListSchema<Item>(
+  itemSchema: z.ZodType<Item>,
+  maxLength: number,
+): z.ZodType<Item[]> {
+  return z
+    .custom<unknown[]>((value) => Array.isArray(value) && value.length <= maxLength)
+    .pipe(z.array(itemSchema));
 }
 
 export function hasDistinctValues(values: string[]): boolean {
@@ -41,7 +41,10 @@ export const reportSettingsSchema: z.ZodType<ReportSettings> = z.object({
 });
 
 /** `MAX_CHOICE_COUNT` does not apply, because a restore can combine choices beyond it. */
-const combinedChoicesSchema = createListSchema(choicesSchema.element).refine(
+const combinedChoicesSchema = createListSchema(
+  choicesSchema.element,
+  MAX_BACKUP_CHOICE_COUNT,
+).refine(
   (choices) => choices.length >= MIN_CHOICE_COUNT && hasDistinctValues(choices.map(getNameKey)),
 );
 
@@ -59,6 +62,6 @@ const weekdaysSchema = reminderSchema.shape.weekdays;
 
 export const backupReminderSchema: z.ZodType<BackupReminder> = reminderSchema.extend({
   id: idSchema,
-  weekdays: createListSchema(weekdaysSchema.element).pipe(weekdaysSchema),
+  weekdays: createListSchema(weekdaysSchema.element, WEEKDAYS.length).pipe(weekdaysSchema),
   enabled: z.boolean(),
 });
