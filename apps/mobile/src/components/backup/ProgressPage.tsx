@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { ActionButton } from '@/components/ui/ActionButton';
 import type { IconName } from '@/components/ui/AppIcon';
-import { Card } from '@/components/ui/Card';
 import { ProgressMeter } from '@/components/ui/ProgressMeter';
 import { StatusView } from '@/components/ui/StatusView';
 import { messages } from '@/i18n/messages';
@@ -25,18 +23,15 @@ export function ProgressPage({
   onCancel,
   ...statusProps
 }: ProgressPageProps): ReactNode {
-  const footer = <ActionButton variant="tonal" label={messages.common.cancel} onPress={onCancel} />;
+  const footer = (
+    <>
+      <ProgressMeter label={meterLabel} fraction={fraction} />
+      <ActionButton variant="text" label={messages.common.cancel} onPress={onCancel} />
+    </>
+  );
   return (
     <BackupPage title={pageTitle} footer={footer}>
-      <StatusView {...statusProps} badges={['pollen', 'rash']}>
-        <Card style={styles.card}>
-          <ProgressMeter label={meterLabel} fraction={fraction} />
-        </Card>
-      </StatusView>
+      <StatusView {...statusProps} badges={['pollen', 'rash']} />
     </BackupPage>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { alignSelf: 'stretch' },
-});
