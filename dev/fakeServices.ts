@@ -63,6 +63,8 @@ export function createFakeServices(
     supportAddress: 'support@example.com',
     generateId: () => randomUUID(),
     loggedErrors,
-    logError: (error) => loggedErrors.push(error),
+    logError(error) {
+      loggedErrors.push(error);
+    },
   };
 }

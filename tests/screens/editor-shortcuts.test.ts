@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildReaction, TEST_TIME } from '../support/fixtures';
 import { renderApp } from '../support/render-app';
 import { readReactions } from '../support/test-services';
-import { enterText, pressButton, pressControl } from '../support/user-actions';
+import { enterText, pressButton, pressButtonTwice, pressControl } from '../support/user-actions';
 
 const peanutReaction = buildReaction({
   triggers: [{ kind: 'food', detail: 'Peanut' }],
@@ -96,10 +96,10 @@ describe('several medications', () => {
     expect(screen.getByText('Epinephrine, 0.3 mg')).toBeOnTheScreen();
   });
 
-  it('can be removed one at a time', async () => {
+  it('are removed one at a time, also on a double press', async () => {
     const services = await addSecondMedication();
 
-    await pressButton('Remove medication 1');
+    await pressButtonTwice('Remove medication 1');
     await pressButton('Save');
 
     expect(await readReactions(services)).toMatchObject([

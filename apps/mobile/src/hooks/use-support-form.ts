@@ -4,11 +4,8 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { messages } from '@/i18n/messages';
 import { openSupportComposer } from '@/services/support-service';
-import {
-  EMPTY_SUPPORT_FORM,
-  supportFormSchema,
-  type SupportFormValues,
-} from '@dockleaf/core/support/support-form';
+import { EMPTY_SUPPORT_FORM, type SupportFormValues } from '@dockleaf/core/support/support-form';
+import { supportFormSchema } from '@dockleaf/core/support/support-form-schema';
 import type { SupportTopic } from '@dockleaf/core/support/support-mail';
 import { useServiceAction } from './use-service-action';
 

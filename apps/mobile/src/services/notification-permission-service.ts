@@ -1,5 +1,4 @@
 import type { NotificationPermission } from '@dockleaf/core/platform/notification-scheduler';
-import { createSuccess, type Success } from '@dockleaf/core/result';
 import { applyTimeout } from '@dockleaf/core/timeout';
 import type { ServiceContext } from './app-services';
 
@@ -21,16 +20,4 @@ export async function obtainNotificationPermission(context: ServiceContext): Pro
   if (permission !== 'requestable') return permission === 'granted';
   // The prompt has no timeout, because it waits for the user.
   return (await context.notifications.requestPermission()) === 'granted';
-}
-
-export async function openPermissionSetting({ urlOpener }: ServiceContext): Promise<Success<void>> {
-  await applyNotificationTimeout(urlOpener.openAppSettings());
-  return createSuccess();
-}
-
-export async function openExactAlarmSetting({
-  notifications,
-}: ServiceContext): Promise<Success<void>> {
-  await applyNotificationTimeout(notifications.openExactAlarmSetting());
-  return createSuccess();
 }

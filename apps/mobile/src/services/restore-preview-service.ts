@@ -18,7 +18,7 @@ import {
 import type { SqlConnection } from '@dockleaf/core/platform/sql-connection';
 import type { ServiceContext } from './app-services';
 
-/** Mail and cloud providers on Android report a ZIP file as any of these. */
+/** Mail and cloud providers on Android give a ZIP file one of these types. */
 const PICKER_MIME_TYPES = [
   BACKUP_MIME_TYPE,
   'application/x-zip',

@@ -1,5 +1,6 @@
 import { createFailure, createSuccess, type Result } from '@dockleaf/core/result';
-import { supportFormSchema, type SupportFormValues } from '@dockleaf/core/support/support-form';
+import { type SupportFormValues } from '@dockleaf/core/support/support-form';
+import { supportFormSchema } from '@dockleaf/core/support/support-form-schema';
 import {
   buildSupportBody,
   SUPPORT_SUBJECTS,

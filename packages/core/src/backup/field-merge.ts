@@ -1,6 +1,6 @@
 import { getNameKey, MAX_FIELD_NAME_LENGTH, type CustomField } from '../custom-field/custom-field';
-import { findUniqueName } from '../export/unique-name';
 import type { CustomValue } from '../reaction/reaction';
+import { findUniqueName } from '../text/unique-name';
 import type { BackupDocument, BackupField } from './backup-format';
 import { matchCustomFields } from './field-matching';
 import type { StoredJournal } from './stored-journal';

@@ -7,9 +7,9 @@ import {
   SEVERITY_LEVEL_LABELS,
   SYMPTOM_KIND_LABELS,
 } from '../reaction/reaction-labels';
+import { findUniqueName } from '../text/unique-name';
+import type { LocalTimeCells } from './csv-time';
 import { LIST_SEPARATOR, type Report } from './report';
-import type { LocalTimeCells } from './report-time';
-import { findUniqueName } from './unique-name';
 
 export type CsvCell = string | number | null;
 

@@ -1,8 +1,8 @@
 import Papa from 'papaparse';
 import { DISCLAIMER_LINE } from '../brand/brand';
 import { listCsvColumns, type CsvCell } from './csv-columns';
+import { formatLocalTimeCells } from './csv-time';
 import type { Report } from './report';
-import { formatLocalTimeCells } from './report-time';
 
 /** Makes Excel read the file as UTF-8. */
 const BYTE_ORDER_MARK = '\uFEFF';

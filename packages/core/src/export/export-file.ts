@@ -1,8 +1,8 @@
 import type { ExportFormat } from '../settings/settings';
+import { findUniqueName } from '../text/unique-name';
 import type { DateRange } from '../time/date-range';
 import type { ExportScope } from './export-scope';
 import type { Report } from './report';
-import { findUniqueName } from './unique-name';
 
 export const EXPORT_MIME_TYPES: Record<ExportFormat, string> = {
   pdf: 'application/pdf',

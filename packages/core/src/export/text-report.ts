@@ -6,7 +6,7 @@ import {
   SYMPTOM_KIND_LABELS,
   TRIGGER_KIND_LABELS,
 } from '../reaction/reaction-labels';
-import { formatDateRange } from '../time/time-format';
+import { formatDateRange, formatTimestamp } from '../time/time-format';
 import {
   formatOmittedPhotos,
   formatReactionDuration,
@@ -16,7 +16,6 @@ import {
 } from './reaction-fields';
 import { LIST_SEPARATOR, REPORT_TITLE, type Report } from './report';
 import { listReportFigures } from './report-figures';
-import { formatReportTime } from './report-time';
 
 export function* renderTextReport(report: Report): Generator<string> {
   yield renderHeader(report, [{ label: 'Reactions', text: String(report.reactions.length) }]);
@@ -48,7 +47,7 @@ function renderHeader({ reportName, range, timeZone }: Report, figures: ReportFi
 function renderReaction(reaction: Reaction, report: Report): string {
   const { startedAt, severity, notes } = reaction;
   const severityText = `${SEVERITY_LEVEL_LABELS[severity]} (${formatSeverityScore(severity)})`;
-  return renderBlock(formatReportTime(startedAt, report), [
+  return renderBlock(formatTimestamp(startedAt, report), [
     { label: 'Severity', text: severityText },
     { label: 'Duration', text: formatReactionDuration(reaction) },
     ...listDetailFields(reaction, report),

@@ -1,8 +1,7 @@
 import type { ReactionContent } from '../reaction/reaction';
 import { createCalendarDate, parseCalendarDate, type CalendarDate } from '../time/calendar-date';
 import type { DateRange } from '../time/date-range';
-import { MINUTE_MS, type Timestamp } from '../time/timestamp';
-import { getZone } from '../time/zoned-time';
+import { shiftToLocalTime } from '../time/zoned-time';
 import { countKinds, type KindCount } from './kind-counts';
 import { groupReactions } from './reaction-groups';
 import { getAverageSeverity } from './reaction-summary';
@@ -65,14 +64,6 @@ export function countDayParts(
 function includesHour(dayPart: DayPart, hour: number): boolean {
   const { startHour, endHour } = DAY_PART_HOURS[dayPart];
   return hour >= startHour && hour < endHour;
-}
-
-/**
- * Returns a `Date` whose UTC fields are the local time in `timeZone`. The zone caches its offsets,
- * so this costs far less for each reaction than a Luxon `DateTime`.
- */
-function shiftToLocalTime(timestamp: Timestamp, timeZone: string): Date {
-  return new Date(timestamp + getZone(timeZone).offset(timestamp) * MINUTE_MS);
 }
 
 /** Returns the number of months since January of year 0. */

@@ -1,8 +1,12 @@
+import fc from 'fast-check';
+import { DateTime } from 'luxon';
 import { describe, expect, it } from 'vitest';
+import { timestampArbitrary, timeZoneArbitrary } from '../../../../tests/support/arbitraries';
 import {
   formatDateRange,
   formatMinutes,
   formatRelativeDate,
+  formatTimestamp,
   formatWallClockTime,
 } from './time-format';
 
@@ -13,6 +17,20 @@ describe('formatWallClockTime', () => {
     [12, false, '12:05 PM'],
   ])('formats hour %d with uses24HourClock %s as %s', (hour, uses24HourClock, expected) => {
     expect(formatWallClockTime({ hour, minute: 5 }, uses24HourClock)).toBe(expected);
+  });
+});
+
+describe('formatTimestamp', () => {
+  it('agrees with Luxon', () => {
+    fc.assert(
+      fc.property(timestampArbitrary, timeZoneArbitrary, (timestamp, timeZone) => {
+        const dateTime = DateTime.fromMillis(timestamp, { zone: timeZone, locale: 'en-US' });
+
+        expect(formatTimestamp(timestamp, { timeZone, uses24HourClock: false })).toBe(
+          dateTime.toFormat('ccc, LLL d, yyyy, h:mm a'),
+        );
+      }),
+    );
   });
 });
 

@@ -1,4 +1,4 @@
-import { DateTime } from 'luxon';
+import { Info } from 'luxon';
 import {
   addCalendarDays,
   createCalendarDate,
@@ -8,12 +8,17 @@ import {
 import type { DateRange } from './date-range';
 import type { Timestamp } from './timestamp';
 import type { WallClockTime } from './wall-clock-time';
-import { FORMAT_LOCALE, getZonedTime } from './zoned-time';
+import { FORMAT_LOCALE, getZonedTime, shiftToLocalTime } from './zoned-time';
 
 export interface TimeFormatOptions {
   timeZone: string;
   uses24HourClock: boolean;
 }
+
+export const MONTH_NAMES = Info.monthsFormat('short', { locale: FORMAT_LOCALE });
+
+/** Monday first. */
+const SHORT_WEEKDAY_NAMES = Info.weekdaysFormat('short', { locale: FORMAT_LOCALE });
 
 const DATE_PATTERNS = {
   day: 'd',
@@ -49,16 +54,22 @@ export function formatRelativeDate(date: CalendarDate, today: CalendarDate): str
   );
 }
 
-export function formatWallClockTime(time: WallClockTime, uses24HourClock: boolean): string {
-  return DateTime.fromObject(time, { zone: 'utc', locale: FORMAT_LOCALE }).toFormat(
-    getTimePattern(uses24HourClock),
-  );
+export function formatWallClockTime(
+  { hour, minute }: WallClockTime,
+  uses24HourClock: boolean,
+): string {
+  const minuteText = String(minute).padStart(2, '0');
+  if (uses24HourClock) return `${String(hour).padStart(2, '0')}:${minuteText}`;
+  return `${hour % 12 || 12}:${minuteText} ${hour < 12 ? 'AM' : 'PM'}`;
 }
 
-/** Returns `Sat, May 8, 2027, 1:05 PM`. */
+/** Returns `Sat, May 8, 2027, 1:05 PM`. Exports call it for each reaction, so it avoids `toFormat`. */
 export function formatTimestamp(timestamp: Timestamp, options: TimeFormatOptions): string {
-  const pattern = `${DATE_PATTERNS.weekdayMonthDayYear}, ${getTimePattern(options.uses24HourClock)}`;
-  return getZonedTime(timestamp, options.timeZone).toFormat(pattern);
+  const local = shiftToLocalTime(timestamp, options.timeZone);
+  const weekday = SHORT_WEEKDAY_NAMES.at(local.getUTCDay() - 1);
+  const date = `${MONTH_NAMES[local.getUTCMonth()]} ${local.getUTCDate()}, ${local.getUTCFullYear()}`;
+  const time = { hour: local.getUTCHours(), minute: local.getUTCMinutes() };
+  return `${weekday}, ${date}, ${formatWallClockTime(time, options.uses24HourClock)}`;
 }
 
 /** Returns `Today, 8:40 AM` or `Mon, May 10, 19:15`. */
@@ -68,7 +79,7 @@ export function formatRelativeTimestamp(
 ): string {
   const zonedTime = getZonedTime(timestamp, options.timeZone);
   const dateText = formatRelativeDate(createCalendarDate(zonedTime), options.today);
-  return `${dateText}, ${zonedTime.toFormat(getTimePattern(options.uses24HourClock))}`;
+  return `${dateText}, ${formatWallClockTime(zonedTime, options.uses24HourClock)}`;
 }
 
 /** Returns `45 min`, `1 h 5 min` or `2 d 3 h`. */
@@ -83,10 +94,6 @@ export function formatMinutes(totalMinutes: number): string {
     .filter(({ amount }) => amount > 0)
     .map(({ amount, unit }) => `${amount} ${unit}`)
     .join(' ');
-}
-
-function getTimePattern(uses24HourClock: boolean): string {
-  return uses24HourClock ? 'HH:mm' : 'h:mm a';
 }
 
 function isSameYear(firstDate: CalendarDate, secondDate: CalendarDate): boolean {

@@ -1,5 +1,5 @@
 import { DateTime, IANAZone } from 'luxon';
-import { DAY_MS, type Timestamp } from './timestamp';
+import { DAY_MS, MINUTE_MS, type Timestamp } from './timestamp';
 
 /** Luxon formats this locale from its own tables, without calling `Intl`. */
 export const FORMAT_LOCALE = 'en-US';
@@ -44,4 +44,12 @@ export function getZone(timeZone: string): IANAZone {
 
 export function getZonedTime(timestamp: Timestamp, timeZone: string): DateTime {
   return DateTime.fromMillis(timestamp, { zone: getZone(timeZone), locale: FORMAT_LOCALE });
+}
+
+/**
+ * Returns a `Date` whose UTC fields are the local time in `timeZone`. The zone caches its offsets,
+ * so this costs far less for each reaction than a Luxon `DateTime`.
+ */
+export function shiftToLocalTime(timestamp: Timestamp, timeZone: string): Date {
+  return new Date(timestamp + getZone(timeZone).offset(timestamp) * MINUTE_MS);
 }

@@ -1,15 +1,18 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { navigateBack } from '@/components/page/navigate-back';
 import { NotFoundView } from '@/components/page/NotFoundView';
 import { PageHeader } from '@/components/page/PageHeader';
 import { ScrollPage } from '@/components/page/ScrollPage';
 import { ActionButton } from '@/components/ui/ActionButton';
+import { DeleteAction } from '@/components/ui/DeleteAction';
 import { IconAction } from '@/components/ui/IconAction';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { useReactionDetail } from '@/hooks/use-reaction-detail';
+import { useServiceAction } from '@/hooks/use-service-action';
 import { useSubscriptionGate } from '@/hooks/use-subscription-gate';
 import { messages } from '@/i18n/messages';
-import { DeleteReactionButton } from './DeleteReactionButton';
+import { deleteReaction } from '@/services/reaction-service';
 import { DetailSections } from './DetailSections';
 import { SeveritySummary } from './SeveritySummary';
 
@@ -22,6 +25,10 @@ interface DetailScreenProps {
 export function DetailScreen({ reactionId }: DetailScreenProps): ReactNode {
   const requireSubscription = useSubscriptionGate();
   const detailQuery = useReactionDetail(reactionId);
+  const deleteAction = useServiceAction(deleteReaction, {
+    errorMessages: messages.detail.deleteErrors,
+    onSuccess: navigateBack,
+  });
 
   if (!detailQuery.isSuccess || detailQuery.data === null) {
     return (
@@ -46,7 +53,10 @@ export function DetailScreen({ reactionId }: DetailScreenProps): ReactNode {
   const header = (
     <PageHeader title={messages.detail.title}>
       <IconAction icon="create-outline" label={messages.common.edit} onPress={editReaction} />
-      <DeleteReactionButton reactionId={reactionId} />
+      <DeleteAction
+        dialogText={messages.detail.deleteDialog}
+        onConfirm={() => deleteAction.execute(reactionId)}
+      />
     </PageHeader>
   );
   const footer = (

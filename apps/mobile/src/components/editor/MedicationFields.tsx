@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { IconAction } from '@/components/ui/IconAction';
 import { SPACING } from '@/constants/layout';
+import { usePressThrottle } from '@/hooks/use-press-throttle';
 import { messages } from '@/i18n/messages';
 import { MAX_MEDICATION_COUNT } from '@dockleaf/core/reaction/reaction';
 import {
@@ -24,6 +25,7 @@ interface MedicationFieldsProps {
 export function MedicationFields({ suggestions }: MedicationFieldsProps): ReactNode {
   const { control } = useFormContext<ReactionFormValues>();
   const rows = useFieldArray({ control, name: 'medications' });
+  const throttlePress = usePressThrottle();
   const { fontScale } = useWindowDimensions();
   const hasSeveralRows = rows.fields.length > 1;
 
@@ -57,7 +59,7 @@ export function MedicationFields({ suggestions }: MedicationFieldsProps): ReactN
               plain
               icon="close"
               label={messages.editor.formatRemoveMedication(index + 1)}
-              onPress={() => rows.remove(index)}
+              onPress={() => throttlePress(() => rows.remove(index))}
             />
           )}
         </View>

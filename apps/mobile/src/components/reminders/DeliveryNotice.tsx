@@ -4,7 +4,7 @@ import { Notice } from '@/components/ui/Notice';
 import { useIsEntitled } from '@/hooks/use-entitlement';
 import { useServiceAction } from '@/hooks/use-service-action';
 import { messages } from '@/i18n/messages';
-import { openPermissionSetting } from '@/services/notification-permission-service';
+import { openPermissionSetting } from '@/services/system-settings-service';
 import type { NotificationPermission } from '@dockleaf/core/platform/notification-scheduler';
 import type { Reminder } from '@dockleaf/core/reminder/reminder';
 

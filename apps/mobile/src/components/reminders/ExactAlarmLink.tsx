@@ -4,8 +4,8 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { useForegroundListener } from '@/hooks/use-foreground-listener';
 import { useServiceAction } from '@/hooks/use-service-action';
 import { messages } from '@/i18n/messages';
-import { openExactAlarmSetting } from '@/services/notification-permission-service';
 import { rescheduleReminders } from '@/services/reminder-service';
+import { openExactAlarmSetting } from '@/services/system-settings-service';
 
 /** The app cannot read the setting, so the link stays and every return from it reschedules. */
 export function ExactAlarmLink(): ReactNode {

@@ -8,15 +8,15 @@ import { PageHeader } from '@/components/page/PageHeader';
 import { ScrollPage } from '@/components/page/ScrollPage';
 import { SubscriptionBoundary } from '@/components/paywall/SubscriptionBoundary';
 import { ActionButton } from '@/components/ui/ActionButton';
+import { DeleteAction } from '@/components/ui/DeleteAction';
 import { Notice } from '@/components/ui/Notice';
 import { useServiceAction } from '@/hooks/use-service-action';
 import { useServices } from '@/hooks/use-services';
 import { messages } from '@/i18n/messages';
-import { saveReminder } from '@/services/reminder-service';
+import { deleteReminder, saveReminder } from '@/services/reminder-service';
 import type { Reminder } from '@dockleaf/core/reminder/reminder';
 import { reminderSchema, type ReminderFormValues } from '@dockleaf/core/reminder/reminder-schema';
 import { WEEKDAYS } from '@dockleaf/core/time/weekday';
-import { DeleteReminderButton } from './DeleteReminderButton';
 import { ReminderLabelField } from './ReminderLabelField';
 import { ReminderTimeField } from './ReminderTimeField';
 import { WeekdayField } from './WeekdayField';
@@ -52,6 +52,11 @@ export function ReminderForm({ reminder }: ReminderFormProps): ReactNode {
     },
   });
 
+  const deleteAction = useServiceAction(deleteReminder, {
+    errorMessages: messages.reminders.deleteErrors,
+    onSuccess: () => setIsFinished(true),
+  });
+
   useEffect(() => {
     if (isFinished) router.dismissTo('/settings/reminders');
   }, [isFinished]);
@@ -64,7 +69,10 @@ export function ReminderForm({ reminder }: ReminderFormProps): ReactNode {
   const header = (
     <PageHeader title={title} exitAction="cancel">
       {reminder && (
-        <DeleteReminderButton reminderId={reminderId} onDeleted={() => setIsFinished(true)} />
+        <DeleteAction
+          dialogText={messages.reminders.deleteDialog}
+          onConfirm={() => deleteAction.execute(reminderId)}
+        />
       )}
     </PageHeader>
   );

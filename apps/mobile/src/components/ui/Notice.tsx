@@ -77,6 +77,11 @@ const styles = StyleSheet.create({
     columnGap: SPACING.xl,
     marginBottom: -SPACING.sm,
   },
-  action: { minHeight: SIZE.touchTarget, minWidth: SIZE.touchTarget, justifyContent: 'center' },
+  action: {
+    minHeight: SIZE.touchTarget,
+    minWidth: SIZE.touchTarget,
+    maxWidth: '100%',
+    justifyContent: 'center',
+  },
   actionLabel: { textDecorationLine: 'underline' },
 });

@@ -64,6 +64,7 @@ const useStyles = createStyleHook((palette) => ({
     flexGrow: 1,
     flexShrink: 1,
     justifyContent: 'center',
+    minWidth: SIZE.touchTarget,
     minHeight: SIZE.touchTarget - 2 * SPACING.xxs,
     borderRadius: RADIUS.control - SPACING.xxs,
     borderWidth: BORDER_WIDTH.regular,

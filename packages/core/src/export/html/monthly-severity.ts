@@ -3,9 +3,8 @@ import { computeMonthlySeverities, type MonthlySeverity } from '../../insights/t
 import { MAX_SEVERITY } from '../../reaction/reaction';
 import type { DecimalSeparator } from '../../text/decimal';
 import { parseCalendarDate } from '../../time/calendar-date';
-import { formatCalendarDate } from '../../time/time-format';
+import { formatCalendarDate, MONTH_NAMES } from '../../time/time-format';
 import type { Report } from '../report';
-import { MONTH_NAMES } from '../report-time';
 import { renderSection, renderTable } from './html-elements';
 import { buildHtml, type Html, type HtmlValue } from './html-template';
 

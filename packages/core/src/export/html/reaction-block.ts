@@ -1,5 +1,6 @@
 import { SEVERITIES, type Reaction, type Severity } from '../../reaction/reaction';
 import { SEVERITY_LEVEL_LABELS } from '../../reaction/reaction-labels';
+import { formatTimestamp } from '../../time/time-format';
 import {
   formatOmittedPhotos,
   formatReactionDuration,
@@ -7,7 +8,6 @@ import {
   type ReportField,
 } from '../reaction-fields';
 import type { Report, ReportPhotos } from '../report';
-import { formatReportTime } from '../report-time';
 import { buildHtml, type Html, type HtmlValue } from './html-template';
 
 const SEVERITY_TAGS = Object.fromEntries(
@@ -20,7 +20,7 @@ export function renderReactionBlock(
   photos: ReportPhotos | null,
 ): Html {
   const { startedAt, severity, notes } = reaction;
-  const headingParts = [formatReportTime(startedAt, report), formatReactionDuration(reaction)];
+  const headingParts = [formatTimestamp(startedAt, report), formatReactionDuration(reaction)];
   const fields = [
     listDetailFields(reaction, report).map(renderField),
     notes !== '' && renderWideField('Notes', notes),

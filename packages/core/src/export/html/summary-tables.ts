@@ -2,9 +2,9 @@ import type { MedicationCount, TriggerNameCount } from '../../insights/name-coun
 import { isSeriousReaction } from '../../insights/reaction-summary';
 import type { Reaction } from '../../reaction/reaction';
 import { SYMPTOM_KIND_LABELS, TRIGGER_KIND_LABELS } from '../../reaction/reaction-labels';
+import { formatTimestamp } from '../../time/time-format';
 import { formatReliefs, formatSeverityScore, formatTriggers } from '../reaction-fields';
 import { LIST_SEPARATOR, type Report } from '../report';
-import { formatReportTime } from '../report-time';
 import { renderSection, renderTable } from './html-elements';
 import { buildHtml, type Html, type HtmlValue } from './html-template';
 
@@ -37,7 +37,7 @@ export function renderSeriousReactions(report: Report): Html {
   const rows = report.reactions
     .filter(isSeriousReaction)
     .map((reaction) => [
-      formatReportTime(reaction.startedAt, report),
+      formatTimestamp(reaction.startedAt, report),
       formatSeverityScore(reaction.severity),
       formatTriggers(reaction),
       renderSymptoms(reaction),

@@ -1,27 +1,22 @@
 import { useState, type ReactNode } from 'react';
-import { navigateBack } from '@/components/page/navigate-back';
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
-import { IconAction } from '@/components/ui/IconAction';
-import { useServiceAction } from '@/hooks/use-service-action';
 import { useSubscriptionGate } from '@/hooks/use-subscription-gate';
 import { messages } from '@/i18n/messages';
-import { deleteReaction } from '@/services/reaction-service';
+import { ConfirmDialog } from './ConfirmDialog';
+import { IconAction } from './IconAction';
 
-interface DeleteReactionButtonProps {
-  reactionId: string;
+interface DeleteActionProps {
+  dialogText: { title: string; message: string; confirmLabel: string };
+  onConfirm: () => void;
 }
 
-export function DeleteReactionButton({ reactionId }: DeleteReactionButtonProps): ReactNode {
+/** A header button that requires a subscription, and then a confirmation. */
+export function DeleteAction({ dialogText, onConfirm }: DeleteActionProps): ReactNode {
   const requireSubscription = useSubscriptionGate();
   const [isConfirming, setIsConfirming] = useState(false);
-  const deleteAction = useServiceAction(deleteReaction, {
-    errorMessages: messages.detail.deleteErrors,
-    onSuccess: navigateBack,
-  });
 
   function confirmDeletion(): void {
     setIsConfirming(false);
-    deleteAction.execute(reactionId);
+    onConfirm();
   }
 
   return (
@@ -34,7 +29,7 @@ export function DeleteReactionButton({ reactionId }: DeleteReactionButtonProps):
       />
       {isConfirming && (
         <ConfirmDialog
-          {...messages.detail.deleteDialog}
+          {...dialogText}
           destructive
           onConfirm={confirmDeletion}
           onCancel={() => setIsConfirming(false)}
