@@ -7,7 +7,7 @@ import type { FakeServices } from '@dockleaf/dev/fakeServices';
 import { createTestContext, type TestOptions } from './test-services';
 import { settleApp } from './user-actions';
 
-const ROUTE_DIRECTORY = path.join(__dirname, '../../apps/mobile/app');
+export const ROUTE_DIRECTORY = path.join(__dirname, '../../apps/mobile/app');
 
 /** Renders the real routes on real SQLite, and returns the fakes that the app received. */
 export async function renderApp(
