@@ -25,6 +25,14 @@ describe('the name', () => {
   it('can change in letter case only', () => {
     expect(parseChoiceForm('AMOUNT', [], amount).data?.name).toBe('AMOUNT');
   });
+
+  it('can change after a restore has combined more than 20 choices', () => {
+    const choices = Array.from({ length: 21 }, (_, index) => `Choice ${index}`);
+
+    const { data } = parseChoiceForm('Portion', [], { ...amount, choices });
+
+    expect(data).toEqual({ name: 'Portion', type: 'choice', choices });
+  });
 });
 
 describe('the choice inputs', () => {

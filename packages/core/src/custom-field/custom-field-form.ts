@@ -32,20 +32,27 @@ export function createCustomFieldFormSchema(
 ): z.ZodType<CustomFieldDefinition, CustomFieldFormValues> {
   const otherFields = allFields.filter(({ id }) => id !== storedField?.id);
   const storedChoices = storedField?.choices ?? [];
+
+  /** Unchanged choices are not validated, because a restore can exceed `MAX_CHOICE_COUNT`. */
+  function changesChoices({ type, newChoices }: CustomFieldFormValues): boolean {
+    return type === 'choice' && (!storedField || newChoices.some(({ text }) => text !== ''));
+  }
+
   return z
     .object({
       name: fieldNameSchema.refine((name) => !isNameTaken(name, otherFields), 'name_taken'),
       type: z.literal(storedField ? [storedField.type] : CUSTOM_FIELD_TYPES),
       newChoices: z.array(z.object({ text: z.string().overwrite(sanitizeText) })),
     })
-    .superRefine(({ type, newChoices }, context) => {
-      if (type === 'choice') reportChoiceIssues(storedChoices, newChoices, context);
+    .superRefine((values, context) => {
+      if (changesChoices(values)) reportChoiceIssues(storedChoices, values.newChoices, context);
     })
-    .transform(({ name, type, newChoices }) => ({
-      name,
-      type,
-      choices:
-        type === 'choice' ? choicesSchema.parse(joinChoices(storedChoices, newChoices)) : null,
+    .transform((values) => ({
+      name: values.name,
+      type: values.type,
+      choices: changesChoices(values)
+        ? choicesSchema.parse(joinChoices(storedChoices, values.newChoices))
+        : (storedField?.choices ?? null),
     }));
 }
 
