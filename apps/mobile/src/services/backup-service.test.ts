@@ -80,6 +80,15 @@ describe('createBackup', () => {
     expect(await context.files.listFileNames('backups')).toEqual([]);
   });
 
+  it('keeps an earlier file of the same minute after a cancel', async () => {
+    const context = await createTestContext({ reactions: [buildReaction()] });
+    const { fileName } = getSuccessValue(await createBackup(context));
+
+    await createBackup(context, { signal: AbortSignal.abort() });
+
+    expect(await context.files.listFileNames('backups')).toEqual([fileName]);
+  });
+
   it('leaves no file when the disk is full', async () => {
     const context = await createTestContext({ reactions: [buildReaction()] });
     vi.spyOn(context.files, 'appendFile').mockRejectedValue(new Error('ENOSPC'));

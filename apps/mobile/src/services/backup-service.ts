@@ -9,6 +9,7 @@ import type { ProgressObserver } from '@dockleaf/core/backup/backup-progress';
 import { writeBackupArchive, type BackupContents } from '@dockleaf/core/backup/backup-writer';
 import { PRODUCT_NAME } from '@dockleaf/core/brand/brand';
 import { createFailure, createSuccess, type Result, type Success } from '@dockleaf/core/result';
+import { findUniqueFileName } from '@dockleaf/core/text/unique-name';
 import type { Timestamp } from '@dockleaf/core/time/timestamp';
 import { getZonedTime } from '@dockleaf/core/time/zoned-time';
 import type { ServiceContext } from './app-services';
@@ -56,7 +57,8 @@ async function writeBackupFile(
 ): Promise<BackupFile> {
   const createdAt = clock.getCurrentTime();
   const timeText = getZonedTime(createdAt, clock.getTimeZone()).toFormat('yyyy-MM-dd-HHmm');
-  const fileName = `${PRODUCT_NAME}-backup-${timeText}.zip`;
+  const baseName = `${PRODUCT_NAME}-backup-${timeText}`;
+  const fileName = findUniqueFileName(baseName, 'zip', await files.listFileNames('backups'));
   const uri = files.getFileUri('backups', fileName);
 
   // The lock is held throughout, so that no save can change a reaction or delete one of its photos.

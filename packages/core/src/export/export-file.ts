@@ -1,5 +1,5 @@
 import type { ExportFormat } from '../settings/settings';
-import { findUniqueName } from '../text/unique-name';
+import { findUniqueFileName } from '../text/unique-name';
 import type { DateRange } from '../time/date-range';
 import type { ExportScope } from './export-scope';
 import type { Report } from './report';
@@ -21,16 +21,11 @@ export interface ExportFile {
   report: Report;
 }
 
-/** Never reuses a name, because the app that received an earlier file may not have read it yet. */
 export function createExportFileName(
   { startDate, endDate }: DateRange,
   format: ExportFormat,
   existingFileNames: string[],
 ): string {
   const baseName = `Allergy-journal_${startDate}_to_${endDate}`;
-  return findUniqueName(
-    `${baseName}.${format}`,
-    (copyNumber) => `${baseName}_${copyNumber}.${format}`,
-    (fileName) => existingFileNames.includes(fileName),
-  );
+  return findUniqueFileName(baseName, format, existingFileNames);
 }

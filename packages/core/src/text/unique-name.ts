@@ -8,3 +8,16 @@ export function findUniqueName(
   for (let copyNumber = 2; isUsed(candidate); copyNumber += 1) candidate = numberName(copyNumber);
   return candidate;
 }
+
+/** A generated file never replaces an earlier one, which a receiving app may not have read yet. */
+export function findUniqueFileName(
+  baseName: string,
+  extension: string,
+  existingFileNames: string[],
+): string {
+  return findUniqueName(
+    `${baseName}.${extension}`,
+    (copyNumber) => `${baseName}_${copyNumber}.${extension}`,
+    (fileName) => existingFileNames.includes(fileName),
+  );
+}
