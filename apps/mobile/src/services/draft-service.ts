@@ -1,5 +1,14 @@
+import { selectCustomFields } from '@/db/repositories/custom-field-repository';
 import { deleteDraftRow, selectDrafts, writeDraft } from '@/db/repositories/draft-repository';
-import type { ReactionDraft, ReactionFormValues } from '@dockleaf/core/reaction/reaction-form';
+import { selectReaction } from '@/db/repositories/reaction-read-repository';
+import type { SqlConnection } from '@dockleaf/core/platform/sql-connection';
+import { rebaseDraftValues } from '@dockleaf/core/reaction/draft-rebase';
+import type { Reaction } from '@dockleaf/core/reaction/reaction';
+import {
+  createEditForm,
+  type ReactionDraft,
+  type ReactionFormValues,
+} from '@dockleaf/core/reaction/reaction-form';
 import { createSuccess, type Success } from '@dockleaf/core/result';
 import type { ServiceContext } from './app-services';
 import { runReactionTransaction } from './reaction-transaction';
@@ -27,4 +36,25 @@ export async function discardDraft(
     deleteDraftRow(connection, reactionId),
   );
   return createSuccess();
+}
+
+/** Must run before `reactions` replace the stored versions, which the drafts are edits of. */
+export async function rebaseDrafts(
+  { stores }: ServiceContext,
+  connection: SqlConnection,
+  reactions: Reaction[],
+): Promise<void> {
+  const { decimalSeparator } = stores.locale.getState();
+  const customFields = await selectCustomFields(connection);
+  for (const draft of await selectDrafts(connection)) {
+    const updated = reactions.find(({ id }) => id === draft.reactionId);
+    const previous = await selectReaction(connection, draft.reactionId);
+    if (!updated || !previous) continue;
+    const formValues = rebaseDraftValues(
+      draft.formValues,
+      createEditForm(previous, customFields, decimalSeparator),
+      createEditForm(updated, customFields, decimalSeparator),
+    );
+    await writeDraft(connection, { ...draft, formValues });
+  }
 }

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { createEditForm } from '@dockleaf/core/reaction/reaction-form';
 import { MINUTE_MS } from '@dockleaf/core/time/timestamp';
 import { buildFormValues, buildReaction, TEST_TIME } from '../../../../tests/support/fixtures';
 import { createTestContext, readReactions } from '../../../../tests/support/test-services';
@@ -69,5 +70,20 @@ describe('endReaction', () => {
     await endReaction(context, reaction.id);
 
     expect(await readReactions(context)).toMatchObject([{ durationMin: 1 }]);
+  });
+
+  it('also ends an unsaved edit, so that saving it keeps the duration', async () => {
+    const context = await createTestContext({ reactions });
+    await saveDraft(context, reaction.id, {
+      ...createEditForm(reaction, [], '.'),
+      notes: 'Edited',
+    });
+    context.clock.advanceTime(30 * MINUTE_MS);
+
+    await endReaction(context, reaction.id);
+
+    expect(await loadLatestDraft(context)).toMatchObject({
+      formValues: { ongoing: false, durationMin: '30', notes: 'Edited' },
+    });
   });
 });

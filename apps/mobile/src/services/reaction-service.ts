@@ -8,6 +8,7 @@ import { MAX_DURATION_MIN, type Reaction } from '@dockleaf/core/reaction/reactio
 import { getNextUpdatedAt } from '@dockleaf/core/reaction/update-time';
 import { createFailure, createSuccess, type Result } from '@dockleaf/core/result';
 import type { ServiceContext } from './app-services';
+import { rebaseDrafts } from './draft-service';
 import { hasEntitlement } from './entitlement-service';
 import { runReactionTransaction } from './reaction-transaction';
 
@@ -55,7 +56,9 @@ export async function endReaction(
     if (durationMin > MAX_DURATION_MIN) return createFailure('duration_required');
 
     const updatedAt = getNextUpdatedAt(reaction, currentTime);
-    await writeReactions(connection, [{ ...reaction, ongoing: false, durationMin, updatedAt }]);
+    const endedReaction = { ...reaction, ongoing: false, durationMin, updatedAt };
+    await rebaseDrafts(context, connection, [endedReaction]);
+    await writeReactions(connection, [endedReaction]);
     return createSuccess();
   });
 }

@@ -2,10 +2,8 @@ import {
   markReactionsInBackup,
   selectReactionPhotoNames,
 } from '@/db/repositories/backup-repository';
-import { selectCustomFields, writeCustomFields } from '@/db/repositories/custom-field-repository';
-import { selectDrafts, writeDraft } from '@/db/repositories/draft-repository';
+import { writeCustomFields } from '@/db/repositories/custom-field-repository';
 import { selectUnreferencedPhotos } from '@/db/repositories/photo-repository';
-import { selectReaction } from '@/db/repositories/reaction-read-repository';
 import { writeReactions } from '@/db/repositories/reaction-write-repository';
 import { writeReminders } from '@/db/repositories/reminder-repository';
 import { selectSettings, writeSettings } from '@/db/repositories/settings-repository';
@@ -18,14 +16,13 @@ import {
   type ProgressObserver,
 } from '@dockleaf/core/backup/backup-progress';
 import type { BackupArchive } from '@dockleaf/core/backup/backup-reader';
-import { rebaseDraftValues } from '@dockleaf/core/backup/draft-rebase';
 import type { RestoreSummary } from '@dockleaf/core/backup/restore-plan';
 import type { SqlConnection } from '@dockleaf/core/platform/sql-connection';
 import type { Reaction } from '@dockleaf/core/reaction/reaction';
-import { createEditForm } from '@dockleaf/core/reaction/reaction-form';
 import type { Settings } from '@dockleaf/core/settings/settings';
 import type { Timestamp } from '@dockleaf/core/time/timestamp';
 import type { ServiceContext } from './app-services';
+import { rebaseDrafts } from './draft-service';
 import { deletePhotos, extractPhotos, renamePhotos } from './restore-photos';
 import { loadRestorePlan } from './restore-preview-service';
 
@@ -110,25 +107,4 @@ async function restoreSettings(
     ...reportSettingChanges,
     lastBackupAt: Math.max(lastBackupAt ?? createdAt, createdAt),
   });
-}
-
-/** Must run before `reactions` replace the stored versions, which the drafts are edits of. */
-async function rebaseDrafts(
-  { stores }: ServiceContext,
-  connection: SqlConnection,
-  reactions: Reaction[],
-): Promise<void> {
-  const { decimalSeparator } = stores.locale.getState();
-  const customFields = await selectCustomFields(connection);
-  for (const draft of await selectDrafts(connection)) {
-    const restored = reactions.find(({ id }) => id === draft.reactionId);
-    const previous = await selectReaction(connection, draft.reactionId);
-    if (!restored || !previous) continue;
-    const formValues = rebaseDraftValues(
-      draft.formValues,
-      createEditForm(previous, customFields, decimalSeparator),
-      createEditForm(restored, customFields, decimalSeparator),
-    );
-    await writeDraft(connection, { ...draft, formValues });
-  }
 }

@@ -1,22 +1,22 @@
-import type { ReactionFormValues } from '../reaction/reaction-form';
+import type { ReactionFormValues } from './reaction-form';
 
 /**
- * Moves an unsaved edit of `previous` onto `restored`. What the user changed stays, and every other
- * value comes from `restored`, so that saving the draft does not undo the restore.
+ * Moves an unsaved edit of `previous` onto `updated`. What the user changed stays, and every other
+ * value comes from `updated`, so that saving the draft does not undo the update.
  */
 export function rebaseDraftValues(
   draft: ReactionFormValues,
   previous: ReactionFormValues,
-  restored: ReactionFormValues,
+  updated: ReactionFormValues,
 ): ReactionFormValues {
   return {
-    ...applyChanges(draft, previous, restored),
+    ...applyChanges(draft, previous, updated),
     triggerDetails: applyChanges(
       draft.triggerDetails,
       previous.triggerDetails,
-      restored.triggerDetails,
+      updated.triggerDetails,
     ),
-    customValues: applyChanges(draft.customValues, previous.customValues, restored.customValues),
+    customValues: applyChanges(draft.customValues, previous.customValues, updated.customValues),
   };
 }
 
