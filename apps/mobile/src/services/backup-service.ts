@@ -13,6 +13,7 @@ import { findUniqueFileName } from '@dockleaf/core/text/unique-name';
 import type { Timestamp } from '@dockleaf/core/time/timestamp';
 import { getZonedTime } from '@dockleaf/core/time/zoned-time';
 import type { ServiceContext } from './app-services';
+import { discardFile } from './file-cleanup-service';
 
 export interface BackupFile extends BackupContents {
   uri: string;
@@ -52,9 +53,10 @@ export async function confirmBackup(
 }
 
 async function writeBackupFile(
-  { database, files, clock, logError }: ServiceContext,
+  context: ServiceContext,
   observer: ProgressObserver,
 ): Promise<BackupFile> {
+  const { database, files, clock } = context;
   const createdAt = clock.getCurrentTime();
   const timeText = getZonedTime(createdAt, clock.getTimeZone()).toFormat('yyyy-MM-dd-HHmm');
   const baseName = `${PRODUCT_NAME}-backup-${timeText}`;
@@ -75,7 +77,7 @@ async function writeBackupFile(
       const contents = await writeBackupArchive(files, uri, source, observer);
       return { ...contents, uri, fileName, createdAt };
     } catch (error) {
-      await files.deleteFile(uri).catch(logError);
+      await discardFile(context, uri);
       throw error;
     }
   });

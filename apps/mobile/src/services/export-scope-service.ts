@@ -1,8 +1,8 @@
 import {
-  selectMatchingPhotoFileNames,
   selectReactionAggregates,
   type ReactionAggregates,
 } from '@/db/repositories/export-repository';
+import { selectMatchingPhotos } from '@/db/repositories/photo-repository';
 import {
   MAX_REPORT_PHOTO_BYTES,
   MAX_REPORT_PHOTO_COUNT,
@@ -28,7 +28,7 @@ export async function loadExportScope(
   const criteria = { interval: selectedRange && getRangeInterval(selectedRange, query.timeZone) };
   const { aggregates, photoFileNames } = await database.runExclusive(async (connection) => ({
     aggregates: await selectReactionAggregates(connection, criteria),
-    photoFileNames: await selectMatchingPhotoFileNames(connection, criteria),
+    photoFileNames: await selectMatchingPhotos(connection, criteria),
   }));
   return {
     range: selectedRange ?? getJournalRange(aggregates, query),

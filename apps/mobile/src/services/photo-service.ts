@@ -2,6 +2,7 @@ import type { PhotoSource } from '@dockleaf/core/platform/photo-picker';
 import { createSuccess, type Result } from '@dockleaf/core/result';
 import { applyTimeout } from '@dockleaf/core/timeout';
 import type { ServiceContext } from './app-services';
+import { discardFile } from './file-cleanup-service';
 
 export const PHOTO_ENCODING_TIMEOUT_MS = 60_000;
 
@@ -30,7 +31,7 @@ export async function importPhotos(
       context.logError(error);
     }
     // For an unknown media type, Android returns the `content:` URI of the user's original.
-    if (pickedUri.startsWith('file:')) await deleteCachedFile(context, pickedUri);
+    if (pickedUri.startsWith('file:')) await discardFile(context, pickedUri);
   }
   return createSuccess({ fileNames, failedCount: pickResult.value.length - fileNames.length });
 }
@@ -53,12 +54,7 @@ async function storePhoto(context: ServiceContext, pickedUri: string): Promise<s
     return fileName;
   } catch (error) {
     // Not awaited, because after a timeout the encoded file is written later or never.
-    encoding.then((encodedUri) => deleteCachedFile(context, encodedUri), context.logError);
+    encoding.then((encodedUri) => discardFile(context, encodedUri), context.logError);
     throw error;
   }
-}
-
-/** A failure is only logged, because the next launch empties the cache. */
-function deleteCachedFile({ files, logError }: ServiceContext, uri: string): Promise<void> {
-  return files.deleteFile(uri).catch(logError);
 }

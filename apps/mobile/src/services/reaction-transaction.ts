@@ -13,7 +13,7 @@ export async function runReactionTransaction(
   operation: (connection: SqlConnection) => Promise<void>,
 ): Promise<void> {
   const previousFileNames = await context.database.runTransaction(async (connection) => {
-    const fileNames = await selectReferencedPhotos(connection, reactionId);
+    const fileNames = await selectReferencedPhotos(connection, [reactionId]);
     await operation(connection);
     return fileNames;
   });

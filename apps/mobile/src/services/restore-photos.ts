@@ -1,7 +1,6 @@
 import { estimateWork, type AdvanceProgress } from '@dockleaf/core/backup/backup-progress';
 import { extractBackupPhoto, type BackupArchive } from '@dockleaf/core/backup/backup-reader';
 import type { Reaction } from '@dockleaf/core/reaction/reaction';
-import type { ServiceContext } from './app-services';
 
 interface PhotoRename {
   archivedName: string;
@@ -39,15 +38,5 @@ export async function extractPhotos(
   for (const { archivedName, fileName } of photoRenames) {
     await extractBackupPhoto(archive, archivedName, archive.files.getFileUri('photos', fileName));
     await advanceProgress(estimateWork({ photoCount: 1 }));
-  }
-}
-
-/** Runs no SQL, so it also works when the database is what made the restore fail. */
-export async function deletePhotos(
-  { files, logError }: ServiceContext,
-  fileNames: string[],
-): Promise<void> {
-  for (const fileName of fileNames) {
-    await files.deleteFile(files.getFileUri('photos', fileName)).catch(logError);
   }
 }

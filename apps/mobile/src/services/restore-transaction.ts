@@ -1,9 +1,9 @@
-import {
-  markReactionsInBackup,
-  selectReactionPhotoNames,
-} from '@/db/repositories/backup-repository';
+import { markReactionsInBackup } from '@/db/repositories/backup-repository';
 import { writeCustomFields } from '@/db/repositories/custom-field-repository';
-import { selectUnreferencedPhotos } from '@/db/repositories/photo-repository';
+import {
+  selectReferencedPhotos,
+  selectUnreferencedPhotos,
+} from '@/db/repositories/photo-repository';
 import { writeReactions } from '@/db/repositories/reaction-write-repository';
 import { writeReminders } from '@/db/repositories/reminder-repository';
 import { selectSettings, writeSettings } from '@/db/repositories/settings-repository';
@@ -23,7 +23,8 @@ import type { Settings } from '@dockleaf/core/settings/settings';
 import type { Timestamp } from '@dockleaf/core/time/timestamp';
 import type { ServiceContext } from './app-services';
 import { rebaseDrafts } from './draft-service';
-import { deletePhotos, extractPhotos, renamePhotos } from './restore-photos';
+import { discardPhotos } from './file-cleanup-service';
+import { extractPhotos, renamePhotos } from './restore-photos';
 import { loadRestorePlan } from './restore-preview-service';
 
 interface RestoreRequest {
@@ -46,7 +47,7 @@ export async function runRestoreTransaction(
     const { summary, ...plan } = await loadRestorePlan(connection, document);
     const { reactions, photoRenames } = renamePhotos(plan.reactions, context.generateId);
     const reactionIds = reactions.map(({ id }) => id);
-    const previousNames = await selectReactionPhotoNames(connection, reactionIds);
+    const previousNames = await selectReferencedPhotos(connection, reactionIds);
     extractedNames = photoRenames.map(({ fileName }) => fileName);
 
     const work = estimateWork({ reactionCount: reactions.length, photoCount: photoRenames.length });
@@ -64,11 +65,12 @@ export async function runRestoreTransaction(
   });
 
   const { summary, settings, replacedNames } = await transaction.catch(async (error: unknown) => {
-    await deletePhotos(context, extractedNames);
+    // No query checks for references, because the database may be the cause of the failure.
+    await discardPhotos(context, extractedNames);
     throw error;
   });
   context.stores.settings.setState(settings);
-  await deletePhotos(context, replacedNames);
+  await discardPhotos(context, replacedNames);
   return summary;
 }
 

@@ -49,14 +49,3 @@ export async function selectStoredReactions(
     ]),
   );
 }
-
-export async function selectReactionPhotoNames(
-  connection: SqlConnection,
-  reactionIds: string[],
-): Promise<string[]> {
-  const rows = await connection.queryRows<{ file_name: string }>(
-    'SELECT file_name FROM reaction_photos WHERE reaction_id IN (SELECT value FROM json_each(?))',
-    [JSON.stringify(reactionIds)],
-  );
-  return rows.map((row) => row.file_name);
-}

@@ -23,16 +23,3 @@ export async function selectReactionAggregates(
   );
   return aggregates ?? null;
 }
-
-export async function selectMatchingPhotoFileNames(
-  connection: SqlConnection,
-  criteria: ReactionCriteria,
-): Promise<string[]> {
-  const where = buildWhereClause(criteria);
-  const rows = await connection.queryRows<{ file_name: string }>(
-    `SELECT file_name FROM reaction_photos
-     JOIN (SELECT id FROM reactions ${where.sql}) AS matches ON matches.id = reaction_id`,
-    where.parameters,
-  );
-  return rows.map((row) => row.file_name);
-}
