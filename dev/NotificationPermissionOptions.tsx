@@ -26,8 +26,9 @@ export function NotificationPermissionOptions({
   onChange,
 }: NotificationPermissionOptionsProps): ReactNode {
   const { browserNotifications, urlOpener, logError } = services;
-  if (browserNotifications)
+  if (browserNotifications) {
     return <FakePermissionOptions scheduler={browserNotifications} onChange={onChange} />;
+  }
   return (
     <DevMenuOptions
       title={TITLE}

@@ -29,8 +29,9 @@ export async function restoreBackup(
   const result = await catchBackupError(
     runRestoreTransaction(context, { archive, canNotify, observer }),
   );
-  if (!result.ok)
+  if (!result.ok) {
     return createFailure(result.code === 'cancelled' ? 'cancelled' : 'restore_failed');
+  }
 
   const reminderProblem = addsEnabledReminder(result.value)
     ? await scheduleReminders(context, canNotify)
@@ -42,7 +43,7 @@ function addsEnabledReminder({ addedReminders }: RestoreSummary): boolean {
   return addedReminders.some(({ enabled }) => enabled);
 }
 
-/** A failure counts as a refusal, because it must not keep the user from the records. */
+/** A rejection counts as a denied permission, so that the restore continues. */
 async function requestPermission(context: ServiceContext): Promise<boolean> {
   try {
     return await obtainNotificationPermission(context);

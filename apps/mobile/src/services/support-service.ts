@@ -1,5 +1,5 @@
 import { createFailure, createSuccess, type Result } from '@dockleaf/core/result';
-import { type SupportFormValues } from '@dockleaf/core/support/support-form';
+import type { SupportFormValues } from '@dockleaf/core/support/support-form';
 import { supportFormSchema } from '@dockleaf/core/support/support-form-schema';
 import {
   buildSupportBody,

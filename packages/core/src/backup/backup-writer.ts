@@ -92,7 +92,7 @@ async function* encodeDocument(source: BackupSource): AsyncGenerator<Uint8Array>
   yield encoder.encode('\n]}\n');
 }
 
-/** Names each property, so that the state of this phone in the same objects stays out of the file. */
+/** Lists each property, so that device state such as `notificationIds` is not serialized. */
 function buildHeader({ createdAt, reportSettings, customFields, reminders }: BackupSource): object {
   const { reportName, lastExportFormat } = reportSettings;
   return {

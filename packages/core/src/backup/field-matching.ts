@@ -1,4 +1,4 @@
-import { getNameKey, type CustomField } from '../custom-field/custom-field';
+import { isSameName, type CustomField } from '../custom-field/custom-field';
 import type { Reaction } from '../reaction/reaction';
 import { BackupError } from './backup-error';
 import type { BackupDocument, BackupField } from './backup-format';
@@ -65,5 +65,5 @@ function findEarlierMerges(reactions: Reaction[], stored: StoredJournal): Map<st
 }
 
 function haveSameActiveName(first: BackupField, second: BackupField): boolean {
-  return !first.archived && !second.archived && getNameKey(first.name) === getNameKey(second.name);
+  return !first.archived && !second.archived && isSameName(first.name, second.name);
 }

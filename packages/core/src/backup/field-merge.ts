@@ -1,4 +1,9 @@
-import { getNameKey, MAX_FIELD_NAME_LENGTH, type CustomField } from '../custom-field/custom-field';
+import {
+  getNameKey,
+  isSameName,
+  MAX_FIELD_NAME_LENGTH,
+  type CustomField,
+} from '../custom-field/custom-field';
 import type { CustomValue } from '../reaction/reaction';
 import { findUniqueName } from '../text/unique-name';
 import type { BackupDocument, BackupField } from './backup-format';
@@ -60,7 +65,7 @@ export function convertCustomValue(customValue: CustomValue, { matches }: FieldM
 }
 
 function findChoice({ choices }: CustomField, text: string): string | undefined {
-  return choices?.find((choice) => getNameKey(choice) === getNameKey(text));
+  return choices?.find((choice) => isSameName(choice, text));
 }
 
 function getActiveNameKeys(fields: BackupField[]): Set<string> {

@@ -5,7 +5,11 @@ import { assertSizeLimit } from './backup-limits';
 export const MAX_CONTAINER_COUNT = MAX_DOCUMENT_SIZE / 32;
 export const MAX_COMMA_COUNT = MAX_DOCUMENT_SIZE / 10;
 
-const [QUOTE, BACKSLASH, BRACE, BRACKET, COMMA] = [...'"\\{[,'].map((text) => text.charCodeAt(0));
+const QUOTE = '"'.charCodeAt(0);
+const BACKSLASH = '\\'.charCodeAt(0);
+const BRACE = '{'.charCodeAt(0);
+const BRACKET = '['.charCodeAt(0);
+const COMMA = ','.charCodeAt(0);
 
 /**
  * Returns a function that takes each chunk of a JSON text in turn, and fails once the text has too

@@ -9,7 +9,7 @@ export interface StoredReaction {
   fieldIds: string[];
 }
 
-/** What a restore needs to know of the journal on the phone. */
+/** The stored records that `planRestore` compares with the backup. */
 export interface StoredJournal {
   reportSettings: ReportSettings;
   customFields: CustomField[];

@@ -7,5 +7,5 @@ const A4_LAYOUT: PageLayout = { width: 595, height: 842, margin: MARGIN };
 const LETTER_REGION_CODES = 'BZ CA CL CO CR GT MX NI PA PH PR SV US VE'.split(' ');
 
 export function getPageLayout(regionCode: string | null): PageLayout {
-  return LETTER_REGION_CODES.some((code) => code === regionCode) ? LETTER_LAYOUT : A4_LAYOUT;
+  return LETTER_REGION_CODES.includes(regionCode ?? '') ? LETTER_LAYOUT : A4_LAYOUT;
 }

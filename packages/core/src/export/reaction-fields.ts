@@ -45,10 +45,6 @@ export function formatTriggers({ triggers }: Reaction): string {
     .join(LIST_SEPARATOR);
 }
 
-export function formatSymptoms({ symptoms }: Reaction): string {
-  return symptoms.map((kind) => SYMPTOM_KIND_LABELS[kind]).join(LIST_SEPARATOR);
-}
-
 export function formatReliefs({ reliefs }: Reaction): string {
   return reliefs
     .map(({ kind, medicationName, dose }) =>
@@ -59,6 +55,10 @@ export function formatReliefs({ reliefs }: Reaction): string {
 
 export function formatOmittedPhotos({ photoFileNames }: Reaction): string {
   return photoFileNames.length === 0 ? '' : `${photoFileNames.length} (not included)`;
+}
+
+function formatSymptoms({ symptoms }: Reaction): string {
+  return symptoms.map((kind) => SYMPTOM_KIND_LABELS[kind]).join(LIST_SEPARATOR);
 }
 
 function formatEnvironment({ locationLabel, setting, stress }: Reaction): string {

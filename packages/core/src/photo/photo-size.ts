@@ -1,4 +1,4 @@
-export const MAX_PHOTO_SIDE_PX = 1600;
+const MAX_PHOTO_SIDE_PX = 1600;
 
 export interface Size {
   width: number;

@@ -10,7 +10,7 @@ export interface Settings {
   lastExportFormat: ExportFormat;
   /** The "Name on report". An empty string means none. */
   reportName: string;
-  /** The time zone in which reminders were last scheduled. */
+  /** The time zone in which reminders are scheduled. Null unless a complete schedule exists. */
   reminderTimeZone: string | null;
   appLockEnabled: boolean;
   lastBackupAt: Timestamp | null;

@@ -17,7 +17,7 @@ export interface TimeFormatOptions {
 
 export const MONTH_NAMES = Info.monthsFormat('short', { locale: FORMAT_LOCALE });
 
-/** Monday first. */
+/** Luxon lists Monday first, so Sunday, which is 0 for `getUTCDay`, is at index -1. */
 const SHORT_WEEKDAY_NAMES = Info.weekdaysFormat('short', { locale: FORMAT_LOCALE });
 
 const DATE_PATTERNS = {

@@ -13,7 +13,7 @@ export async function insertRows(
   conflictClause = '',
 ): Promise<void> {
   const columns = getColumnNames(rows);
-  const rowPlaceholders = `(${createPlaceholders(columns)})`;
+  const rowPlaceholders = `(${columns.map(() => '?').join(', ')})`;
   for (let startIndex = 0; startIndex < rows.length; startIndex += ROWS_PER_STATEMENT) {
     const batch = rows.slice(startIndex, startIndex + ROWS_PER_STATEMENT);
     await connection.executeStatement(
@@ -39,10 +39,6 @@ export function upsertRows(
     rows,
     `ON CONFLICT (id) DO UPDATE SET ${assignments.join(', ')}`,
   );
-}
-
-export function createPlaceholders(values: readonly unknown[]): string {
-  return values.map(() => '?').join(', ');
 }
 
 function getColumnNames(rows: SqlRow[]): string[] {
