@@ -3,10 +3,11 @@ import { selectReactionBatches } from '@/db/repositories/reaction-read-repositor
 import type { ExportOptions } from '@dockleaf/core/export/export-options';
 import type { ExportScope } from '@dockleaf/core/export/export-scope';
 import type { Report, ReportPhotos } from '@dockleaf/core/export/report';
+import { reportProgress } from '@dockleaf/core/progress';
 import type { Reaction } from '@dockleaf/core/reaction/reaction';
 import { getRangeInterval } from '@dockleaf/core/time/date-range';
 import type { ServiceContext } from './app-services';
-import { advanceTask, type ExportTask } from './export-task';
+import { createStageObserver, type ExportTask } from './export-task';
 
 export function loadReport(
   { database, stores }: ServiceContext,
@@ -15,11 +16,12 @@ export function loadReport(
 ): Promise<Report> {
   const { uses24HourClock, decimalSeparator } = stores.locale.getState();
   const interval = getRangeInterval(range, timeZone);
+  const observer = createStageObserver(task, 'reading');
   return database.runExclusive(async (connection) => {
     const reactions: Reaction[] = [];
     for await (const batch of selectReactionBatches(connection, { interval })) {
       reactions.push(...applyNotesOption(batch, task.options));
-      advanceTask(task, 'reading', reactions.length / reactionCount);
+      reportProgress(observer, reactions.length / reactionCount);
     }
     return {
       range,

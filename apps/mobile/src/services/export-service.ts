@@ -10,23 +10,21 @@ import { renderHtmlReport } from '@dockleaf/core/export/html/html-report';
 import { getPageLayout } from '@dockleaf/core/export/page-layout';
 import type { Report } from '@dockleaf/core/export/report';
 import { renderTextReport } from '@dockleaf/core/export/text-report';
+import { createProgressCounter, reportProgress } from '@dockleaf/core/progress';
 import { createFailure, createSuccess, type Failure, type Result } from '@dockleaf/core/result';
 import { applyTimeout } from '@dockleaf/core/timeout';
 import type { ServiceContext } from './app-services';
 import { hasEntitlement } from './entitlement-service';
 import { loadReport, loadReportPhotos } from './export-report-service';
 import { loadExportScope } from './export-scope-service';
-import { advanceTask, type ExportTask } from './export-task';
+import { createStageObserver, type ExportTask } from './export-task';
 import { updateSettings } from './settings-service';
 
 export const PRINT_TIMEOUT_MS = 120_000;
 
-/** Rendering returns to the event loop after this time, so that the UI can handle a press. */
-const TIME_SLICE_MS = 32;
-
 type GenerationErrorCode = ScopeErrorCode | 'options_invalid' | 'print_failed';
 
-/** Resolves as soon as the task is cancelled. The work then stops at its next `advanceTask`. */
+/** Resolves as soon as the task is cancelled. The work then stops at its next progress step. */
 export async function generateExport(
   context: ServiceContext,
   task: ExportTask,
@@ -84,17 +82,13 @@ async function renderContent(
   report: Report,
   task: ExportTask,
 ): Promise<string> {
+  const observer = createStageObserver(task, 'rendering');
+  const advanceProgress = createProgressCounter(observer, report.reactions.length);
   const chunks: string[] = [];
-  let sliceDeadline = 0;
   for (const chunk of await createChunkGenerator(context, report, task.options)) {
     chunks.push(chunk);
-    if (performance.now() >= sliceDeadline) {
-      advanceTask(task, 'rendering', chunks.length / report.reactions.length);
-      await new Promise((resolve) => setTimeout(resolve));
-      sliceDeadline = performance.now() + TIME_SLICE_MS;
-    }
+    await advanceProgress(1);
   }
-  advanceTask(task, 'rendering', 1);
   return chunks.join('');
 }
 
@@ -115,7 +109,7 @@ async function printPdf(
   html: string,
   task: ExportTask,
 ): Promise<Result<string, 'print_failed'>> {
-  advanceTask(task, 'printing', 0);
+  reportProgress(createStageObserver(task, 'printing'), 0);
   const printJob = printer.printToFile(html, getPageLayout(stores.locale.getState().regionCode));
   try {
     const uri = await applyTimeout(printJob, PRINT_TIMEOUT_MS);

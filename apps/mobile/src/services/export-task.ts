@@ -1,4 +1,5 @@
 import type { ExportOptions } from '@dockleaf/core/export/export-options';
+import type { ProgressObserver } from '@dockleaf/core/progress';
 
 /** The part of the progress bar that each stage covers. Only a PDF has the `printing` stage. */
 const STAGE_BOUNDS = {
@@ -7,7 +8,7 @@ const STAGE_BOUNDS = {
   printing: { start: 0.85, end: 1 },
 };
 
-export type ExportStage = keyof typeof STAGE_BOUNDS;
+type ExportStage = keyof typeof STAGE_BOUNDS;
 
 export interface ExportProgress {
   stage: ExportStage;
@@ -21,9 +22,12 @@ export interface ExportTask {
   onProgress: (progress: ExportProgress) => void;
 }
 
-/** Reports progress, or throws to stop the remaining work of a cancelled task. */
-export function advanceTask(task: ExportTask, stage: ExportStage, stageFraction: number): void {
-  if (task.signal.aborted) throw new Error(`Export was cancelled in stage ${stage}`);
+/** Returns an observer that converts a fraction of `stage` to a fraction of the whole task. */
+export function createStageObserver(task: ExportTask, stage: ExportStage): ProgressObserver {
   const { start, end } = STAGE_BOUNDS[stage];
-  task.onProgress({ stage, fraction: start + (end - start) * Math.min(stageFraction, 1) });
+  return {
+    signal: task.signal,
+    onProgress: (fraction) =>
+      task.onProgress({ stage, fraction: start + (end - start) * fraction }),
+  };
 }

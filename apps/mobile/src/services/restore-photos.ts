@@ -1,5 +1,6 @@
-import { estimateWork, type AdvanceProgress } from '@dockleaf/core/backup/backup-progress';
+import { estimateWork } from '@dockleaf/core/backup/backup-progress';
 import { extractBackupPhoto, type BackupArchive } from '@dockleaf/core/backup/backup-reader';
+import type { AdvanceProgress } from '@dockleaf/core/progress';
 import type { Reaction } from '@dockleaf/core/reaction/reaction';
 
 interface PhotoRename {

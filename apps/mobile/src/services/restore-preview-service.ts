@@ -8,7 +8,6 @@ import {
   type BackupResult,
 } from '@dockleaf/core/backup/backup-error';
 import { BACKUP_MIME_TYPE, type BackupDocument } from '@dockleaf/core/backup/backup-format';
-import { assertNotCancelled, type ProgressObserver } from '@dockleaf/core/backup/backup-progress';
 import { readBackupArchive, type BackupArchive } from '@dockleaf/core/backup/backup-reader';
 import {
   planRestore,
@@ -16,6 +15,7 @@ import {
   type RestoreSummary,
 } from '@dockleaf/core/backup/restore-plan';
 import type { SqlConnection } from '@dockleaf/core/platform/sql-connection';
+import { assertNotCancelled, type ProgressObserver } from '@dockleaf/core/progress';
 import type { ServiceContext } from './app-services';
 
 /** Mail and cloud providers on Android give a ZIP file one of these types. */

@@ -1,6 +1,6 @@
 import { catchBackupError } from '@dockleaf/core/backup/backup-error';
-import type { ProgressObserver } from '@dockleaf/core/backup/backup-progress';
 import type { RestoreSummary } from '@dockleaf/core/backup/restore-plan';
+import type { ProgressObserver } from '@dockleaf/core/progress';
 import { createFailure, createSuccess, type Result } from '@dockleaf/core/result';
 import type { ServiceContext } from './app-services';
 import { hasEntitlement } from './entitlement-service';

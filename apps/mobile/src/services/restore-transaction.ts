@@ -7,17 +7,16 @@ import {
 import { writeReactions } from '@/db/repositories/reaction-write-repository';
 import { writeReminders } from '@/db/repositories/reminder-repository';
 import { selectSettings, writeSettings } from '@/db/repositories/settings-repository';
-import {
-  assertNotCancelled,
-  createProgressCounter,
-  estimateWork,
-  splitIntoBatches,
-  type AdvanceProgress,
-  type ProgressObserver,
-} from '@dockleaf/core/backup/backup-progress';
+import { estimateWork, splitIntoBatches } from '@dockleaf/core/backup/backup-progress';
 import type { BackupArchive } from '@dockleaf/core/backup/backup-reader';
 import type { RestoreSummary } from '@dockleaf/core/backup/restore-plan';
 import type { SqlConnection } from '@dockleaf/core/platform/sql-connection';
+import {
+  assertNotCancelled,
+  createProgressCounter,
+  type AdvanceProgress,
+  type ProgressObserver,
+} from '@dockleaf/core/progress';
 import type { Reaction } from '@dockleaf/core/reaction/reaction';
 import type { Settings } from '@dockleaf/core/settings/settings';
 import type { Timestamp } from '@dockleaf/core/time/timestamp';

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { getNameKey } from '../custom-field/custom-field';
+import type { AdvanceProgress } from '../progress';
 import type { Reaction } from '../reaction/reaction';
 import { MAX_REMINDER_COUNT } from '../reminder/reminder';
 import { BackupError, type RecordListName } from './backup-error';
@@ -10,7 +11,7 @@ import {
   type BackupField,
 } from './backup-format';
 import { assertFieldLimits, assertReactionLimit } from './backup-limits';
-import { splitIntoBatches, type AdvanceProgress } from './backup-progress';
+import { splitIntoBatches } from './backup-progress';
 import { createBackupReactionSchema } from './backup-reaction-schema';
 import {
   backupFieldSchema,

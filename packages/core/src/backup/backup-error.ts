@@ -1,4 +1,5 @@
-import { createSuccess, type Failure, type Success } from '../result';
+import { CancellationError } from '../progress';
+import { createFailure, createSuccess, type Failure, type Success } from '../result';
 
 export type BackupErrorCode =
   | 'cancelled'
@@ -51,6 +52,7 @@ export async function catchBackupError<Value>(
     return createSuccess(await operation);
   } catch (error) {
     if (error instanceof BackupError) return error.failure;
+    if (error instanceof CancellationError) return createFailure('cancelled');
     throw error;
   }
 }

@@ -1,3 +1,4 @@
+import { createProgressCounter, type AdvanceProgress, type ProgressObserver } from '../progress';
 import { parseBackupDocument } from './backup-document';
 import { BackupError, decodeOrFail } from './backup-error';
 import {
@@ -10,11 +11,6 @@ import {
   type BackupDocument,
 } from './backup-format';
 import { assertSizeLimit } from './backup-limits';
-import {
-  createProgressCounter,
-  type AdvanceProgress,
-  type ProgressObserver,
-} from './backup-progress';
 import { createComplexityCheck } from './json-complexity';
 import { listZipEntries, type ZipEntry, type ZipSource } from './zip-directory';
 import { readZipEntry } from './zip-entry-reader';

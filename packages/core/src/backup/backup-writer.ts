@@ -1,4 +1,10 @@
 import type { FileStore } from '../platform/file-store';
+import {
+  assertNotCancelled,
+  createProgressCounter,
+  type AdvanceProgress,
+  type ProgressObserver,
+} from '../progress';
 import type { Reaction } from '../reaction/reaction';
 import {
   BACKUP_FORMAT_NAME,
@@ -13,13 +19,7 @@ import {
   type ReactionVersion,
 } from './backup-format';
 import { assertFieldLimits, assertReactionLimit, assertSizeLimit } from './backup-limits';
-import {
-  assertNotCancelled,
-  createProgressCounter,
-  estimateWork,
-  type AdvanceProgress,
-  type ProgressObserver,
-} from './backup-progress';
+import { estimateWork } from './backup-progress';
 import { createZipWriter, type ZipWriter } from './zip-writer';
 
 export interface BackupSource extends Omit<BackupDocument, 'reactions'> {
