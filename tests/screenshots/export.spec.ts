@@ -36,11 +36,11 @@ test('a custom range and a long name', async ({ page, captureScreen }) => {
 test('progress', async ({ page, captureScreen }) => {
   await openExport(page, 90);
   const originalSetTimeout = await page.evaluateHandle(() => window.setTimeout);
-  // Rendering waits for a timer without a delay after a time slice. Dropping it pauses the export.
+  // Rendering waits for a timer of 0 ms after a time slice. Dropping it pauses the export.
   await page.evaluate(() => {
     window.setTimeout = new Proxy(window.setTimeout, {
       apply: (target, _receiver, values) =>
-        values.length > 1 ? Reflect.apply(target, window, values) : 0,
+        values[1] !== 0 ? Reflect.apply(target, window, values) : 0,
     });
   });
 

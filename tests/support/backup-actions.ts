@@ -2,9 +2,10 @@ import { selectCustomFields } from '@/db/repositories/custom-field-repository';
 import { selectReminders } from '@/db/repositories/reminder-repository';
 import { selectSettings } from '@/db/repositories/settings-repository';
 import { createBackup } from '@/services/backup-service';
-import { discardBackupCopy, selectBackup } from '@/services/restore-preview-service';
+import { discardFile } from '@/services/file-cleanup-service';
+import { selectBackup } from '@/services/restore-preview-service';
 import { restoreBackup } from '@/services/restore-service';
-import type { ProgressObserver } from '@dockleaf/core/backup/backup-progress';
+import type { ProgressObserver } from '@dockleaf/core/progress';
 import type { Result } from '@dockleaf/core/result';
 import type { FakeServices } from '@dockleaf/dev/fakeServices';
 import { createDeferred } from './deferred';
@@ -32,7 +33,7 @@ export async function restoreFile(
   try {
     return await restoreBackup(context, selection.value, observer);
   } finally {
-    await discardBackupCopy(context, selection.value.archive.uri);
+    await discardFile(context, selection.value.archive.uri);
   }
 }
 

@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import type { ProgressObserver } from '@dockleaf/core/backup/backup-progress';
+import type { ProgressObserver } from '@dockleaf/core/progress';
 
 export interface BackupProgress {
   /** Null unless a running operation has reported progress. */

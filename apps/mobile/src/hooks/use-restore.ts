@@ -1,10 +1,7 @@
 import { useEffect, useState } from 'react';
 import { messages } from '@/i18n/messages';
-import {
-  discardBackupCopy,
-  selectBackup,
-  type RestorePreview,
-} from '@/services/restore-preview-service';
+import { discardFile } from '@/services/file-cleanup-service';
+import { selectBackup, type RestorePreview } from '@/services/restore-preview-service';
 import { restoreBackup, type RestoreOutcome } from '@/services/restore-service';
 import type { BackupErrorCode, RecordLocation } from '@dockleaf/core/backup/backup-error';
 import { createSuccess, type Success } from '@dockleaf/core/result';
@@ -40,7 +37,7 @@ export function useRestore(): RestoreState {
   // The photos are read from the copy, so it is kept for as long as the preview is.
   useEffect(() => {
     if (step.type !== 'preview') return;
-    return () => void discardBackupCopy(context, step.preview.archive.uri);
+    return () => void discardFile(context, step.preview.archive.uri);
   }, [context, step]);
 
   /** A rejected file is a step of its own, because its message needs more than the code. */

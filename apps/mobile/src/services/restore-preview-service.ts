@@ -17,6 +17,7 @@ import {
 import type { SqlConnection } from '@dockleaf/core/platform/sql-connection';
 import { assertNotCancelled, type ProgressObserver } from '@dockleaf/core/progress';
 import type { ServiceContext } from './app-services';
+import { discardFile } from './file-cleanup-service';
 
 /** Mail and cloud providers on Android give a ZIP file one of these types. */
 const PICKER_MIME_TYPES = [
@@ -33,18 +34,13 @@ export interface RestorePreview {
 
 /**
  * Lets the user pick a file, validates all of it, and computes what a restore would change. After
- * a success, the caller passes `archive.uri` to `discardBackupCopy` once it has no more use for it.
+ * a success, the caller passes `archive.uri` to `discardFile` once it has no more use for it.
  */
 export function selectBackup(
   context: ServiceContext,
   observer: ProgressObserver = {},
 ): Promise<BackupResult<RestorePreview>> {
   return catchBackupError(previewPickedFile(context, observer));
-}
-
-/** Never rejects. The next launch deletes a copy that remains. */
-export function discardBackupCopy({ files, logError }: ServiceContext, uri: string): Promise<void> {
-  return files.deleteFile(uri).catch(logError);
 }
 
 export async function loadRestorePlan(
@@ -74,7 +70,7 @@ async function previewPickedFile(
     assertNotCancelled(observer);
     return { archive, summary };
   } catch (error) {
-    await discardBackupCopy(context, uri);
+    await discardFile(context, uri);
     throw error;
   }
 }
