@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { PageCoverContext } from '@/hooks/use-page-cover';
 import { createStyleHook } from '@/hooks/use-palette';
+import { PageCoverContext } from '@/hooks/use-portal-overlay';
 import { useAcceptsPresses } from '@/hooks/use-press-guard';
 
 interface PageProps {
@@ -17,6 +17,9 @@ export function Page({ children }: PageProps): ReactNode {
   const [isCovered, setIsCovered] = useState(false);
   return (
     <View
+      // Otherwise `aria-hidden` and `pointerEvents` toggle view flattening, which reattaches the
+      // native children and takes focus from an input.
+      collapsable={false}
       aria-hidden={isCovered}
       style={[
         styles.page,

@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '@/constants/layout';
@@ -19,8 +18,6 @@ interface PhotoRowProps {
 /** A row of thumbnails, each of which opens the full-screen viewer. */
 export function PhotoRow({ fileNames, onRemove, trailingTile }: PhotoRowProps): ReactNode {
   const [viewedIndex, setViewedIndex] = useState<number | null>(null);
-  // The viewer is in a portal, so it would cover a screen that a notification or a link opens.
-  const isFocused = useIsFocused();
 
   function renderTile(fileName: string, index: number): ReactNode {
     const thumbnail = (
@@ -48,7 +45,7 @@ export function PhotoRow({ fileNames, onRemove, trailingTile }: PhotoRowProps): 
         </View>
       ))}
       {trailingTile ? <View style={styles.column}>{trailingTile}</View> : null}
-      {viewedIndex !== null && isFocused && (
+      {viewedIndex !== null && (
         <PhotoViewer
           fileNames={fileNames}
           index={viewedIndex}

@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { IconButton, Modal, Portal, ThemeProvider, useTheme } from 'react-native-paper';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { pageStyles } from '@/components/page/page-styles';
@@ -9,7 +9,7 @@ import { AppText } from '@/components/ui/AppText';
 import { ICON_SIZE, RADIUS, SINGLE_LINE_MAX_FONT_SCALE, SIZE, SPACING } from '@/constants/layout';
 import { PAPER_THEMES } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/use-announcement';
-import { usePageCover } from '@/hooks/use-page-cover';
+import { usePortalOverlay } from '@/hooks/use-portal-overlay';
 import { messages } from '@/i18n/messages';
 import { VIEWER_PALETTE } from './photo-styles';
 import { ViewerContent } from './ViewerContent';
@@ -32,8 +32,7 @@ export function PhotoViewer({
   const fileName = fileNames[index];
   const title = messages.photos.formatPosition(index, fileNames.length);
   useAnnouncement(title);
-  usePageCover();
-  useEffect(() => Keyboard.dismiss(), []);
+  usePortalOverlay(onClose);
 
   function moveIndex(step: number): void {
     if (fileNames[index + step] !== undefined) onIndexChange(index + step);

@@ -1,5 +1,6 @@
 import { useMemo, type ReactNode } from 'react';
 import { DatePickerModal } from 'react-native-paper-dates';
+import { useBlurListener } from '@/hooks/use-blur-listener';
 import type { CalendarDate } from '@dockleaf/core/time/calendar-date';
 import { createPickerDate, readPickerDate } from './picker-date';
 import { useCalendarProps } from './use-calendar-props';
@@ -14,6 +15,7 @@ interface DatePickerSheetProps {
 /** Visible while it is mounted. */
 export function DatePickerSheet({ date, onConfirm, onClose }: DatePickerSheetProps): ReactNode {
   const calendarProps = useCalendarProps();
+  useBlurListener(onClose);
   // The picker resets its selection whenever it receives a new `Date` object.
   const initialDate = useMemo(() => createPickerDate(date), [date]);
 

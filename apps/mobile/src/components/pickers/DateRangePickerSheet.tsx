@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { DatePickerModal } from 'react-native-paper-dates';
+import { useBlurListener } from '@/hooks/use-blur-listener';
 import type { DateRange } from '@dockleaf/core/time/date-range';
 import { createPickerDate, readPickerDate } from './picker-date';
 import { useCalendarProps } from './use-calendar-props';
@@ -23,6 +24,7 @@ export function DateRangePickerSheet({
   onClose,
 }: DateRangePickerSheetProps): ReactNode {
   const calendarProps = useCalendarProps();
+  useBlurListener(onClose);
   // The picker resets its selection whenever it receives a new `Date` object.
   const [initialRange] = useState<PickerRange>(() => ({
     startDate: range ? createPickerDate(range.startDate) : undefined,

@@ -1,8 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { TimePicker } from 'react-native-paper-dates';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { AppDialog } from '@/components/ui/AppDialog';
+import { SIZE } from '@/constants/layout';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useDeviceLocale } from '@/hooks/use-device-locale';
 import { messages } from '@/i18n/messages';
@@ -30,6 +31,7 @@ interface TimePickerDialogProps {
 /** Visible while it is mounted. */
 export function TimePickerDialog({ time, onConfirm, onClose }: TimePickerDialogProps): ReactNode {
   const { uses24HourClock } = useDeviceLocale();
+  const { width, height } = useWindowDimensions();
   const [selectedTime, setSelectedTime] = useState(time);
   const [focusedUnit, setFocusedUnit] = useState<TimeUnit>('hours');
   const meridiemOffset = selectedTime.hour >= 12 ? 12 : 0;
@@ -56,7 +58,12 @@ export function TimePickerDialog({ time, onConfirm, onClose }: TimePickerDialogP
     </>
   );
   return (
-    <AppDialog title={messages.common.timePicker.title} buttons={buttons} onDismiss={onClose}>
+    <AppDialog
+      title={messages.common.timePicker.title}
+      buttons={buttons}
+      // In landscape, `TimePicker` puts the dial beside the inputs.
+      maxWidth={width > height ? SIZE.maxContentWidth : SIZE.maxDialogWidth}
+      onDismiss={onClose}>
       <View testID="time-dial" style={styles.dial}>
         <TimePicker
           // The AM/PM switch reads `hours` only on mount.

@@ -2,14 +2,12 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
-import { Keyboard } from 'react-native';
+import { SaveFooter } from '@/components/form/SaveFooter';
 import { UnsavedChangesGuard } from '@/components/form/UnsavedChangesGuard';
 import { PageHeader } from '@/components/page/PageHeader';
 import { ScrollPage } from '@/components/page/ScrollPage';
 import { SubscriptionBoundary } from '@/components/paywall/SubscriptionBoundary';
-import { ActionButton } from '@/components/ui/ActionButton';
 import { DeleteAction } from '@/components/ui/DeleteAction';
-import { Notice } from '@/components/ui/Notice';
 import { useServiceAction } from '@/hooks/use-service-action';
 import { useServices } from '@/hooks/use-services';
 import { messages } from '@/i18n/messages';
@@ -62,7 +60,6 @@ export function ReminderForm({ reminder }: ReminderFormProps): ReactNode {
   }, [isFinished]);
 
   function submitForm(): void {
-    Keyboard.dismiss();
     void form.handleSubmit((formValues) => saveAction.execute({ reminderId, formValues }))();
   }
 
@@ -77,16 +74,11 @@ export function ReminderForm({ reminder }: ReminderFormProps): ReactNode {
     </PageHeader>
   );
   const footer = (
-    <>
-      {saveAction.errorMessage !== null && (
-        <Notice tone="error" message={saveAction.errorMessage} />
-      )}
-      <ActionButton
-        label={messages.common.save}
-        loading={saveAction.isPending}
-        onPress={submitForm}
-      />
-    </>
+    <SaveFooter
+      errorMessage={saveAction.errorMessage}
+      loading={saveAction.isPending}
+      onSave={submitForm}
+    />
   );
   return (
     <SubscriptionBoundary
@@ -97,9 +89,9 @@ export function ReminderForm({ reminder }: ReminderFormProps): ReactNode {
           <ReminderTimeField />
           <WeekdayField />
           <ReminderLabelField />
+          <UnsavedChangesGuard hasUnsavedChanges={form.formState.isDirty && !isFinished} />
         </ScrollPage>
       </FormProvider>
-      <UnsavedChangesGuard hasUnsavedChanges={form.formState.isDirty && !isFinished} />
     </SubscriptionBoundary>
   );
 }

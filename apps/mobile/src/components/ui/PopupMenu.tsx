@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Menu } from 'react-native-paper';
 import { BORDER_WIDTH, RADIUS, SPACING } from '@/constants/layout';
 import { TEXT_STYLES } from '@/constants/typography';
+import { useBlurListener } from '@/hooks/use-blur-listener';
 import { createStyleHook } from '@/hooks/use-palette';
 import type { IconName } from './AppIcon';
 
@@ -23,6 +24,7 @@ export function PopupMenu({ items, renderAnchor }: PopupMenuProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   // A new `onDismiss` function makes `Menu` drop its Android back handler.
   const closeMenu = useCallback(() => setIsOpen(false), []);
+  useBlurListener(closeMenu);
 
   function selectItem(item: PopupMenuItem): void {
     closeMenu();
