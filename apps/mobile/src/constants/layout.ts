@@ -1,4 +1,4 @@
-export const SPACING = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+export const SPACING = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 
 export const RADIUS = { bar: 4, tag: 8, control: 12, card: 16, dialog: 24, full: 999 } as const;
 
@@ -23,5 +23,4 @@ export const SIZE = {
 export const SINGLE_LINE_MAX_FONT_SCALE = 1.4;
 
 export const PRESSED_OPACITY = 0.6;
-export const DISABLED_OPACITY = 0.4;
 export const ANIMATION_DURATION_MS = 160;

@@ -10,7 +10,7 @@ import { useBackupProgress, type BackupProgress } from './use-backup-progress';
 import { useServiceAction, type ServiceAction } from './use-service-action';
 import { useSnackbar } from './use-snackbar';
 
-export interface BackupCreation {
+interface BackupCreation {
   progress: BackupProgress;
   /** The file that was offered in the share sheet, until the user says whether it was saved. */
   unconfirmedBackup: BackupFile | null;

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { loadPhotoUri } from '@/services/photo-service';
 import { useServices } from './use-services';
 
-export type PhotoFile =
+type PhotoFile =
   | { status: 'loading' }
   | { status: 'missing' }
   | { status: 'unreadable'; retryLoad: () => void }

@@ -21,7 +21,7 @@ type RestoreStep =
   | { type: 'preview'; preview: RestorePreview }
   | { type: 'outcome'; outcome: RestoreOutcome };
 
-export interface RestoreState {
+interface RestoreState {
   step: RestoreStep;
   progress: BackupProgress;
   selectAction: ServiceAction<void>;

@@ -1,10 +1,13 @@
 import { createContext, use, useCallback, useRef, type RefObject } from 'react';
 import type { ScrollViewProps, View } from 'react-native';
-import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import {
+  KeyboardController,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useTheme } from 'react-native-paper';
 import { SPACING } from '@/constants/layout';
 
-type ScrollIntoView = (view: View | null) => void;
+type ScrollIntoView = (view: View | null) => Promise<void>;
 
 interface ScrollController {
   scrollViewProps: ScrollViewProps & { ref: RefObject<KeyboardAwareScrollViewRef | null> };
@@ -15,7 +18,7 @@ interface ScrollController {
 
 export const ScrollIntoViewContext = createContext<ScrollIntoView | null>(null);
 
-/** Returns a function that scrolls the enclosing `ScrollPage` until `view` is visible. */
+/** Returns a function that closes the keyboard and scrolls the `ScrollPage` to show `view`. */
 export function useScrollIntoView(): ScrollIntoView {
   const scrollIntoView = use(ScrollIntoViewContext);
   if (!scrollIntoView) throw new Error('useScrollIntoView was called outside ScrollPage');
@@ -29,7 +32,10 @@ export function useScrollController(): ScrollController {
   const animated = useTheme().animation.scale > 0;
 
   const scrollIntoView = useCallback<ScrollIntoView>(
-    (view) => {
+    async (view) => {
+      // An open keyboard could cover `view`, and `KeyboardAwareScrollView` overrides the offset
+      // while the keyboard closes.
+      await KeyboardController.dismiss();
       if (!view || !contentRef.current || viewportRef.current.height === 0) return;
       view.measureLayout(contentRef.current, (_left, top, _width, height) => {
         const viewport = viewportRef.current;

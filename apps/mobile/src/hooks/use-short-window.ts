@@ -2,8 +2,8 @@ import { useWindowDimensions } from 'react-native';
 
 const MIN_REGULAR_HEIGHT = 720;
 
-/** True on a small phone, in landscape, and with enlarged text. */
-export function useIsWindowShort(): boolean {
+/** `minHeight` applies at a font scale of 1, and grows with enlarged text. */
+export function useIsWindowShort(minHeight = MIN_REGULAR_HEIGHT): boolean {
   const { height, fontScale } = useWindowDimensions();
-  return height < MIN_REGULAR_HEIGHT * fontScale;
+  return height < minHeight * fontScale;
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { pageStyles } from '@/components/page/page-styles';
 import { StandalonePage } from '@/components/page/StandalonePage';
@@ -7,6 +7,7 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
 import { Notice } from '@/components/ui/Notice';
 import { SPACING } from '@/constants/layout';
+import { useIsWindowShort } from '@/hooks/use-short-window';
 import { messages } from '@/i18n/messages';
 import type { AuthenticationErrorCode } from '@/services/app-lock-service';
 import { LockIllustration } from './LockIllustration';
@@ -21,13 +22,13 @@ interface LockScreenProps {
 }
 
 export function LockScreen({ errorCode, onUnlock }: LockScreenProps): ReactNode {
-  const { height, fontScale } = useWindowDimensions();
+  const isWindowShort = useIsWindowShort(MIN_HEIGHT_FOR_ILLUSTRATION);
   const errorMessage = errorCode && messages.appLock.errors[errorCode];
   return (
     <>
       <StandalonePage>
         <View style={styles.content}>
-          {height >= MIN_HEIGHT_FOR_ILLUSTRATION * fontScale && <LockIllustration />}
+          {!isWindowShort && <LockIllustration />}
           <View style={styles.text}>
             <AppText role="heading" variant="tabTitle" centered>
               {messages.appLock.title}

@@ -2,12 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
-import { Keyboard } from 'react-native';
 import { FormTextField } from '@/components/form/FormTextField';
+import { SaveFooter } from '@/components/form/SaveFooter';
 import { UnsavedChangesGuard } from '@/components/form/UnsavedChangesGuard';
 import { ScrollPage } from '@/components/page/ScrollPage';
-import { ActionButton } from '@/components/ui/ActionButton';
-import { Notice } from '@/components/ui/Notice';
 import { useServiceAction } from '@/hooks/use-service-action';
 import { useServices } from '@/hooks/use-services';
 import { messages } from '@/i18n/messages';
@@ -50,17 +48,16 @@ export function FieldForm({ header, storedField, allFields }: FieldFormProps): R
   }, [isFinished]);
 
   function submitForm(): void {
-    Keyboard.dismiss();
     const fieldId = storedField?.id ?? null;
     void form.handleSubmit((formValues) => saveAction.execute({ fieldId, formValues }))();
   }
 
-  const { errorMessage, isPending } = saveAction;
   const footer = (
-    <>
-      {errorMessage !== null && <Notice tone="error" message={errorMessage} />}
-      <ActionButton label={messages.common.save} loading={isPending} onPress={submitForm} />
-    </>
+    <SaveFooter
+      errorMessage={saveAction.errorMessage}
+      loading={saveAction.isPending}
+      onSave={submitForm}
+    />
   );
   return (
     <FormProvider {...form}>

@@ -1,10 +1,8 @@
 import { router } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
-import { Keyboard } from 'react-native';
+import { SaveFooter } from '@/components/form/SaveFooter';
 import { UnsavedChangesGuard } from '@/components/form/UnsavedChangesGuard';
-import { ActionButton } from '@/components/ui/ActionButton';
-import { Notice } from '@/components/ui/Notice';
 import { useDraftAutosave } from '@/hooks/use-draft-autosave';
 import type { PhotoImport } from '@/hooks/use-photo-import';
 import { useServiceAction } from '@/hooks/use-service-action';
@@ -51,20 +49,16 @@ export function EditorFooter({ session, photoImport }: EditorFooterProps): React
   }, [isSaved, reactionId]);
 
   function submitForm(): void {
-    Keyboard.dismiss();
     const saveForm = handleSubmit((formValues) => saveAction.execute({ reactionId, formValues }));
     photoImport.runAfterImport(() => void saveForm());
   }
 
   return (
     <>
-      {saveAction.errorMessage !== null && (
-        <Notice tone="error" message={saveAction.errorMessage} />
-      )}
-      <ActionButton
-        label={messages.common.save}
+      <SaveFooter
+        errorMessage={saveAction.errorMessage}
         loading={saveAction.isPending || (isImporting && importState.hasQueuedAction)}
-        onPress={submitForm}
+        onSave={submitForm}
       />
       <UnsavedChangesGuard
         hasUnsavedChanges={hasUnsavedChanges || (isImporting && !isSaved)}

@@ -48,6 +48,7 @@ export function OptionalChoice<Value extends string | number>({
         {options.map((option) => (
           <SelectableChip
             key={option.value}
+            multiline
             label={option.label}
             accessibilityLabel={`${label}: ${option.label}`}
             selected={option.value === value}

@@ -1,19 +1,14 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { FieldAnchor } from '@/components/form/FieldAnchor';
 import { FieldError } from '@/components/form/FieldError';
 import { FormSection } from '@/components/form/FormSection';
 import { SeverityMarker } from '@/components/reaction/SeverityMarker';
 import { AppText } from '@/components/ui/AppText';
+import { useControlStyles } from '@/components/ui/control-styles';
 import { RadioOption } from '@/components/ui/RadioOption';
-import {
-  BORDER_WIDTH,
-  RADIUS,
-  SINGLE_LINE_MAX_FONT_SCALE,
-  SIZE,
-  SPACING,
-} from '@/constants/layout';
-import { createStyleHook, usePalette } from '@/hooks/use-palette';
+import { BORDER_WIDTH, SINGLE_LINE_MAX_FONT_SCALE, SIZE, SPACING } from '@/constants/layout';
+import { usePalette } from '@/hooks/use-palette';
 import { useReactionField } from '@/hooks/use-reaction-form';
 import { messages } from '@/i18n/messages';
 import { SEVERITIES, type Severity } from '@dockleaf/core/reaction/reaction';
@@ -23,7 +18,7 @@ const CAPTIONED_SEVERITIES: Severity[] = [1, 3, 5];
 
 export function SeverityField(): ReactNode {
   const palette = usePalette();
-  const styles = useStyles();
+  const controlStyles = useControlStyles();
   const { field, fieldState } = useReactionField('severity');
 
   function renderOption(severity: Severity): ReactNode {
@@ -40,7 +35,7 @@ export function SeverityField(): ReactNode {
         label={messages.editor.formatSeverityOption(severity, SEVERITY_LEVEL_LABELS[severity])}
         checked={isSelected}
         onSelect={() => field.onChange(severity)}
-        style={[styles.option, isSelected && selectedStyle]}>
+        style={[controlStyles.outlined, styles.option, isSelected && selectedStyle]}>
         <AppText variant="cardTitle" color={isSelected ? onContainer : undefined}>
           {severity}
         </AppText>
@@ -76,7 +71,7 @@ export function SeverityField(): ReactNode {
   );
 }
 
-const useStyles = createStyleHook((palette) => ({
+const styles = StyleSheet.create({
   options: { flexDirection: 'row', gap: SPACING.sm },
   option: {
     flex: 1,
@@ -85,11 +80,7 @@ const useStyles = createStyleHook((palette) => ({
     gap: SPACING.xxs,
     minHeight: SIZE.primaryButton,
     paddingVertical: SPACING.xs,
-    borderRadius: RADIUS.control,
-    borderWidth: BORDER_WIDTH.regular,
-    borderColor: palette.outlineVariant,
-    backgroundColor: palette.surface,
   },
   captions: { flexDirection: 'row', justifyContent: 'space-between', marginTop: -SPACING.xs },
   caption: { minWidth: '18%' },
-}));
+});

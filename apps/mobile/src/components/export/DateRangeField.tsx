@@ -18,8 +18,8 @@ import { formatDateRange } from '@dockleaf/core/time/time-format';
 type Segment = number | 'all' | 'custom';
 
 const SEGMENT_OPTIONS: { value: Segment; label: string }[] = [
-  { value: 30, label: messages.export.formatDayCount(30) },
-  { value: 90, label: messages.export.formatDayCount(90) },
+  { value: 30, label: messages.common.formatDayCount(30) },
+  { value: 90, label: messages.common.formatDayCount(90) },
   { value: 'all', label: messages.export.allDates },
   { value: 'custom', label: messages.export.customDates },
 ];

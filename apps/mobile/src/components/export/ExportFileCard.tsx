@@ -31,7 +31,7 @@ export function ExportFileCard({ file, fileActions }: ExportFileCardProps): Reac
   useAnnouncement(messages.export.ready);
 
   return (
-    <View ref={viewRef} collapsable={false} onLayout={() => scrollIntoView(viewRef.current)}>
+    <View ref={viewRef} collapsable={false} onLayout={() => void scrollIntoView(viewRef.current)}>
       <Section label={messages.export.ready}>
         <Card style={styles.card}>
           <ListRow

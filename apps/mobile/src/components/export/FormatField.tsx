@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppIcon } from '@/components/ui/AppIcon';
 import { AppText } from '@/components/ui/AppText';
+import { useControlStyles } from '@/components/ui/control-styles';
 import { RadioOption } from '@/components/ui/RadioOption';
 import { Section } from '@/components/ui/Section';
-import { BORDER_WIDTH, RADIUS, SPACING } from '@/constants/layout';
-import { createStyleHook, usePalette } from '@/hooks/use-palette';
+import { BORDER_WIDTH, SPACING } from '@/constants/layout';
+import { usePalette } from '@/hooks/use-palette';
 import { messages } from '@/i18n/messages';
 import type { ExportOptions } from '@dockleaf/core/export/export-options';
 import { EXPORT_FORMATS } from '@dockleaf/core/settings/settings';
@@ -14,7 +15,7 @@ import { FORMAT_ICONS } from './format-icons';
 
 export function FormatField(): ReactNode {
   const palette = usePalette();
-  const styles = useStyles();
+  const controlStyles = useControlStyles();
   const { field } = useController<ExportOptions, 'format'>({ name: 'format' });
   return (
     <Section label={messages.export.format}>
@@ -28,7 +29,7 @@ export function FormatField(): ReactNode {
                 label={`${title}, ${subtitle}`}
                 checked={isSelected}
                 onSelect={() => field.onChange(format)}
-                style={[styles.option, isSelected && styles.selectedOption]}>
+                style={[controlStyles.card, styles.option, isSelected && controlStyles.tinted]}>
                 <View style={styles.titleRow}>
                   <AppIcon name={FORMAT_ICONS[format]} color={palette.primary} />
                   <AppText variant="cardTitle" style={styles.title}>
@@ -48,19 +49,11 @@ export function FormatField(): ReactNode {
   );
 }
 
-const useStyles = createStyleHook((palette) => ({
+const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
   // Two cells share a row until large text makes one of them wider than half of it.
   cell: { flexGrow: 1, minWidth: '49.9%', padding: SPACING.xs },
-  option: {
-    gap: SPACING.xxs,
-    padding: SPACING.md - BORDER_WIDTH.selected,
-    borderRadius: RADIUS.card,
-    borderWidth: BORDER_WIDTH.selected,
-    borderColor: palette.outlineVariant,
-    backgroundColor: palette.surface,
-  },
-  selectedOption: { borderColor: palette.primary, backgroundColor: palette.primaryContainer },
+  option: { gap: SPACING.xxs, padding: SPACING.md - BORDER_WIDTH.selected },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   title: { flexGrow: 1 },
-}));
+});

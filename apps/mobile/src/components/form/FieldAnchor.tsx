@@ -11,6 +11,6 @@ interface FieldAnchorProps extends ViewProps {
 export function FieldAnchor({ field, ...viewProps }: FieldAnchorProps): ReactNode {
   const viewRef = useRef<View>(null);
   const scrollIntoView = useScrollIntoView();
-  useImperativeHandle(field.ref, () => ({ focus: () => scrollIntoView(viewRef.current) }));
+  useImperativeHandle(field.ref, () => ({ focus: () => void scrollIntoView(viewRef.current) }));
   return <View {...viewProps} ref={viewRef} collapsable={false} />;
 }

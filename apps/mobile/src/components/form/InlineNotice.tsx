@@ -7,7 +7,7 @@ import { useScrollIntoView } from '@/hooks/use-scroll-into-view';
 export function InlineNotice(props: ComponentProps<typeof Notice>): ReactNode {
   const viewRef = useRef<View>(null);
   const scrollIntoView = useScrollIntoView();
-  useEffect(() => scrollIntoView(viewRef.current), [scrollIntoView]);
+  useEffect(() => void scrollIntoView(viewRef.current), [scrollIntoView]);
   return (
     <View ref={viewRef} collapsable={false}>
       <Notice {...props} />

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { formatDayLabel } from '@/components/reaction/day-label';
 import { SeverityMarker } from '@/components/reaction/SeverityMarker';
 import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
@@ -10,9 +11,7 @@ import {
   SPACING,
 } from '@/constants/layout';
 import { createStyleHook, usePalette } from '@/hooks/use-palette';
-import { messages } from '@/i18n/messages';
 import type { DailySeverity } from '@dockleaf/core/journal/daily-severity';
-import { SEVERITY_LEVEL_LABELS } from '@dockleaf/core/reaction/reaction-labels';
 import { formatCalendarDate } from '@dockleaf/core/time/time-format';
 
 interface CalendarDayProps extends DailySeverity {
@@ -31,11 +30,10 @@ export function CalendarDay({
   const styles = useStyles();
   const palette = usePalette();
   const colors = worstSeverity && palette.severity[worstSeverity];
-  const dateText = formatCalendarDate(date, 'longWeekdayMonthDay');
-  const severityText = worstSeverity && SEVERITY_LEVEL_LABELS[worstSeverity];
+
   return (
     <Touchable
-      aria-label={messages.journal.formatDayLabel(dateText, severityText)}
+      aria-label={formatDayLabel({ date, worstSeverity })}
       disabled={worstSeverity === null}
       hitSlop={SPACING.xxs}
       onPress={onPress}

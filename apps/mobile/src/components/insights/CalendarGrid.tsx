@@ -9,7 +9,7 @@ import { messages } from '@/i18n/messages';
 import { buildMonthGrid } from '@dockleaf/core/insights/month-grid';
 import type { CalendarDate } from '@dockleaf/core/time/calendar-date';
 import type { DateRange } from '@dockleaf/core/time/date-range';
-import { listWeekdaysFrom, WEEKDAY_NAMES } from '@dockleaf/core/time/weekday';
+import { listWeekdaysFrom } from '@dockleaf/core/time/weekday';
 import { CalendarDay } from './CalendarDay';
 
 interface CalendarGridProps {
@@ -40,7 +40,7 @@ export function CalendarGrid({ monthRange, onSelect }: CalendarGridProps): React
             centered
             maxFontSizeMultiplier={SINGLE_LINE_MAX_FONT_SCALE}
             style={styles.cell}>
-            {WEEKDAY_NAMES[weekday].charAt(0)}
+            {messages.common.formatWeekdayInitial(weekday)}
           </AppText>
         ))}
       </View>

@@ -21,7 +21,7 @@ import { NotEnoughEntriesView } from './NotEnoughEntriesView';
 const PLACEHOLDER_HEIGHTS = [68, 50, 260, 240];
 const PERIOD_OPTIONS = PERIOD_DAY_COUNTS.map((value) => ({
   value,
-  label: messages.insights.formatPeriod(value),
+  label: messages.common.formatDayCount(value),
 }));
 
 export function InsightsScreen(): ReactNode {

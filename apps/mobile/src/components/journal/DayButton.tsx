@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
+import { formatDayLabel } from '@/components/reaction/day-label';
 import { SeverityMarker } from '@/components/reaction/SeverityMarker';
 import { AppText } from '@/components/ui/AppText';
+import { useControlStyles } from '@/components/ui/control-styles';
 import { Touchable } from '@/components/ui/Touchable';
-import { BORDER_WIDTH, RADIUS, SINGLE_LINE_MAX_FONT_SCALE, SPACING } from '@/constants/layout';
+import { BORDER_WIDTH, SINGLE_LINE_MAX_FONT_SCALE, SPACING } from '@/constants/layout';
 import { createStyleHook, usePalette } from '@/hooks/use-palette';
 import { messages } from '@/i18n/messages';
 import type { Severity } from '@dockleaf/core/reaction/reaction';
-import { SEVERITY_LEVEL_LABELS } from '@dockleaf/core/reaction/reaction-labels';
 import type { CalendarDate } from '@dockleaf/core/time/calendar-date';
 import { formatCalendarDate } from '@dockleaf/core/time/time-format';
 
@@ -27,17 +28,20 @@ export function DayButton({
 }: DayButtonProps): ReactNode {
   const palette = usePalette();
   const styles = useStyles();
-  const label = messages.journal.formatDayLabel(
-    formatCalendarDate(date, 'longWeekdayMonthDay'),
-    worstSeverity && SEVERITY_LEVEL_LABELS[worstSeverity],
-  );
+  const controlStyles = useControlStyles();
+
   return (
     <Touchable
-      aria-label={label}
+      aria-label={formatDayLabel({ date, worstSeverity })}
       accessibilityState={{ selected }}
       hitSlop={SPACING.xxs}
       onPress={onPress}
-      style={[styles.day, isToday && styles.today, selected && styles.selectedDay]}>
+      style={[
+        controlStyles.outlined,
+        styles.day,
+        isToday && styles.today,
+        selected && [controlStyles.tinted, styles.selectedDay],
+      ]}>
       <AppText
         variant="caption"
         color={isToday ? palette.primary : palette.onSurfaceVariant}
@@ -54,23 +58,12 @@ export function DayButton({
 }
 
 const useStyles = createStyleHook((palette) => ({
-  day: {
-    flex: 1,
-    alignItems: 'center',
-    gap: SPACING.xxs,
-    paddingVertical: SPACING.sm,
-    borderRadius: RADIUS.control,
-    borderWidth: BORDER_WIDTH.regular,
-    borderColor: palette.outlineVariant,
-    backgroundColor: palette.surface,
-  },
+  day: { flex: 1, alignItems: 'center', gap: SPACING.xxs, paddingVertical: SPACING.sm },
   today: { borderColor: palette.primary },
   selectedDay: {
-    borderColor: palette.primary,
     outlineStyle: 'solid',
     outlineWidth: BORDER_WIDTH.regular,
     outlineColor: palette.primary,
-    backgroundColor: palette.primaryContainer,
   },
   // `Today` is as wide as the button on a 320-point screen and must not wrap.
   weekday: { marginHorizontal: -SPACING.xs },

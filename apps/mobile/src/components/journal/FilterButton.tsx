@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { AppIcon, type IconName } from '@/components/ui/AppIcon';
 import { AppText } from '@/components/ui/AppText';
+import { useControlStyles } from '@/components/ui/control-styles';
 import { Touchable } from '@/components/ui/Touchable';
-import { BORDER_WIDTH, ICON_SIZE, RADIUS, SIZE, SPACING } from '@/constants/layout';
-import { createStyleHook, usePalette } from '@/hooks/use-palette';
+import { ICON_SIZE, SIZE, SPACING } from '@/constants/layout';
+import { usePalette } from '@/hooks/use-palette';
 
 interface FilterButtonProps {
   text: string;
@@ -21,14 +23,14 @@ export function FilterButton({
   onPress,
 }: FilterButtonProps): ReactNode {
   const palette = usePalette();
-  const styles = useStyles();
+  const controlStyles = useControlStyles();
   const color = active ? palette.onPrimaryContainer : palette.onSurface;
   return (
     <Touchable
       aria-label={accessibilityLabel}
       hitSlop={SPACING.xs}
       onPress={onPress}
-      style={[styles.button, active && styles.activeButton]}>
+      style={[controlStyles.outlined, styles.button, active && controlStyles.tinted]}>
       <AppText
         variant="secondary"
         weight={active ? 'semibold' : 'medium'}
@@ -41,7 +43,7 @@ export function FilterButton({
   );
 }
 
-const useStyles = createStyleHook((palette) => ({
+const styles = StyleSheet.create({
   button: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -49,11 +51,6 @@ const useStyles = createStyleHook((palette) => ({
     maxWidth: '100%',
     minHeight: SIZE.compactControl,
     paddingHorizontal: SPACING.sm,
-    borderRadius: RADIUS.control,
-    borderWidth: BORDER_WIDTH.regular,
-    borderColor: palette.outlineVariant,
-    backgroundColor: palette.surface,
   },
-  activeButton: { borderColor: palette.primary, backgroundColor: palette.primaryContainer },
   text: { flexShrink: 1, paddingHorizontal: SPACING.xxs },
-}));
+});

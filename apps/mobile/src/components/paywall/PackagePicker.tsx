@@ -2,11 +2,12 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppIcon } from '@/components/ui/AppIcon';
 import { AppText } from '@/components/ui/AppText';
+import { useControlStyles } from '@/components/ui/control-styles';
 import { LoadingPlaceholder } from '@/components/ui/LoadingPlaceholder';
 import { Notice } from '@/components/ui/Notice';
 import { RadioOption } from '@/components/ui/RadioOption';
 import { WrapRow } from '@/components/ui/WrapRow';
-import { BORDER_WIDTH, ICON_SIZE, RADIUS, SPACING } from '@/constants/layout';
+import { ICON_SIZE, SPACING } from '@/constants/layout';
 import { createStyleHook, usePalette } from '@/hooks/use-palette';
 import type { PaywallState } from '@/hooks/use-paywall';
 import { messages } from '@/i18n/messages';
@@ -22,6 +23,7 @@ interface PackagePickerProps {
 export function PackagePicker({ paywall }: PackagePickerProps): ReactNode {
   const palette = usePalette();
   const styles = useStyles();
+  const controlStyles = useControlStyles();
   const { packagesQuery, selectedPackage, selectPeriod } = paywall;
 
   if (packagesQuery.isPending) return <LoadingPlaceholder heights={PLACEHOLDER_HEIGHTS} />;
@@ -54,7 +56,7 @@ export function PackagePicker({ paywall }: PackagePickerProps): ReactNode {
             label={`${title}, ${localizedPrice}, ${subtitle}`}
             checked={isSelected}
             onSelect={() => selectPeriod(period)}
-            style={[styles.option, isSelected && styles.selectedOption]}>
+            style={[controlStyles.card, styles.option, isSelected && styles.selectedOption]}>
             <AppIcon
               name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
               color={isSelected ? palette.primary : palette.outline}
@@ -84,10 +86,6 @@ const useStyles = createStyleHook((palette) => ({
     gap: SPACING.md,
     paddingVertical: SPACING.md,
     paddingHorizontal: SPACING.lg,
-    borderRadius: RADIUS.card,
-    borderWidth: BORDER_WIDTH.selected,
-    borderColor: palette.outlineVariant,
-    backgroundColor: palette.surface,
   },
   selectedOption: { borderColor: palette.primary },
   description: { flex: 1, justifyContent: 'space-between' },

@@ -25,7 +25,7 @@ export function PhotoImportNotice({ error, onDismiss }: PhotoImportNoticeProps):
           tone="warning"
           icon="camera-outline"
           {...messages.photos.permissionDenied}
-          actions={[{ label: messages.photos.openSettings, onPress: settingsAction.execute }]}
+          actions={[{ label: messages.common.openSettings, onPress: settingsAction.execute }]}
         />
       );
     case 'photos_not_stored':

@@ -19,7 +19,7 @@ export function DeliveryNotice({ deliveryQuery, reminders }: DeliveryNoticeProps
   const openAction = useServiceAction(openPermissionSetting, {
     errorMessages: messages.reminders.settingErrors,
   });
-  const settingsLink = { label: messages.reminders.openSettings, onPress: openAction.execute };
+  const settingsLink = { label: messages.common.openSettings, onPress: openAction.execute };
   const retryLink = { label: messages.common.retry, onPress: () => void deliveryQuery.refetch() };
   const permission = deliveryQuery.data;
 

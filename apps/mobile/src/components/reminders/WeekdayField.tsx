@@ -1,20 +1,15 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { FieldAnchor } from '@/components/form/FieldAnchor';
 import { FieldError } from '@/components/form/FieldError';
 import { FormSection } from '@/components/form/FormSection';
 import { AppText } from '@/components/ui/AppText';
+import { useControlStyles } from '@/components/ui/control-styles';
 import { Touchable } from '@/components/ui/Touchable';
-import {
-  BORDER_WIDTH,
-  RADIUS,
-  SINGLE_LINE_MAX_FONT_SCALE,
-  SIZE,
-  SPACING,
-} from '@/constants/layout';
+import { SINGLE_LINE_MAX_FONT_SCALE, SIZE, SPACING } from '@/constants/layout';
 import { useDeviceLocale } from '@/hooks/use-device-locale';
-import { createStyleHook, usePalette } from '@/hooks/use-palette';
+import { usePalette } from '@/hooks/use-palette';
 import { useServices } from '@/hooks/use-services';
 import { messages } from '@/i18n/messages';
 import type { ReminderFormValues } from '@dockleaf/core/reminder/reminder-schema';
@@ -29,7 +24,7 @@ import { formatWeekdays } from './reminder-format';
 
 export function WeekdayField(): ReactNode {
   const palette = usePalette();
-  const styles = useStyles();
+  const controlStyles = useControlStyles();
   const { haptics } = useServices();
   const { firstWeekday } = useDeviceLocale();
   const { field, fieldState } = useController<ReminderFormValues, 'weekdays'>({ name: 'weekdays' });
@@ -49,12 +44,12 @@ export function WeekdayField(): ReactNode {
         aria-checked={isSelected}
         hitSlop={SPACING.xxs}
         onPress={() => toggleWeekday(weekday)}
-        style={[styles.chip, isSelected && styles.selectedChip]}>
+        style={[controlStyles.outlined, styles.chip, isSelected && controlStyles.selected]}>
         <AppText
           weight={isSelected ? 'semibold' : 'regular'}
           color={isSelected ? palette.onPrimaryContainer : palette.onSurfaceVariant}
           maxFontSizeMultiplier={SINGLE_LINE_MAX_FONT_SCALE}>
-          {messages.reminders.formatWeekdayInitial(weekday)}
+          {messages.common.formatWeekdayInitial(weekday)}
         </AppText>
       </Touchable>
     );
@@ -76,7 +71,7 @@ export function WeekdayField(): ReactNode {
   );
 }
 
-const useStyles = createStyleHook((palette) => ({
+const styles = StyleSheet.create({
   chips: { flexDirection: 'row', gap: SPACING.xs },
   chip: {
     flexGrow: 1,
@@ -84,14 +79,5 @@ const useStyles = createStyleHook((palette) => ({
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: SIZE.textInput,
-    borderRadius: RADIUS.control,
-    borderWidth: BORDER_WIDTH.regular,
-    borderColor: palette.outlineVariant,
-    backgroundColor: palette.surface,
   },
-  selectedChip: {
-    borderWidth: BORDER_WIDTH.selected,
-    borderColor: palette.primary,
-    backgroundColor: palette.primaryContainer,
-  },
-}));
+});

@@ -28,7 +28,7 @@ export function WeekdayStrip({ weekdays }: WeekdayStripProps): ReactNode {
           weight={isSelected ? 'semibold' : 'regular'}
           color={isSelected ? palette.onPrimaryContainer : palette.onSurfaceVariant}
           maxFontSizeMultiplier={SINGLE_LINE_MAX_FONT_SCALE}>
-          {messages.reminders.formatWeekdayInitial(weekday)}
+          {messages.common.formatWeekdayInitial(weekday)}
         </AppText>
       </View>
     );

@@ -1,12 +1,16 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { Button } from 'react-native-paper';
-import { RADIUS, SINGLE_LINE_MAX_FONT_SCALE, SIZE } from '@/constants/layout';
+import { ActivityIndicator, Button } from 'react-native-paper';
+import { ICON_SIZE, RADIUS, SINGLE_LINE_MAX_FONT_SCALE, SIZE } from '@/constants/layout';
 import { TEXT_STYLES } from '@/constants/typography';
 import { usePalette } from '@/hooks/use-palette';
 import { AppIcon, type IconName } from './AppIcon';
 
 const PAPER_MODES = { primary: 'contained', tonal: 'contained-tonal', text: 'text' } as const;
+
+interface IconProps {
+  color: string;
+}
 
 interface ActionButtonProps {
   label: string;
@@ -28,8 +32,9 @@ export function ActionButton({
   icon,
   destructive,
   compact,
+  loading,
+  disabled,
   style,
-  ...buttonProps
 }: ActionButtonProps): ReactNode {
   const palette = usePalette();
   const destructiveColors = {
@@ -38,11 +43,13 @@ export function ActionButton({
     secondaryContainer: palette.errorContainer,
     onSecondaryContainer: palette.onErrorContainer,
   };
+  const renderIcon = icon && (({ color }: IconProps) => <AppIcon name={icon} color={color} />);
+
   return (
     <Button
-      {...buttonProps}
+      disabled={disabled}
       mode={PAPER_MODES[variant]}
-      icon={icon && (({ color }) => <AppIcon name={icon} color={color} />)}
+      icon={loading ? renderSpinner : renderIcon}
       compact={compact}
       accessibilityLabel={label}
       theme={destructive ? { colors: destructiveColors } : undefined}
@@ -54,6 +61,11 @@ export function ActionButton({
       {label}
     </Button>
   );
+}
+
+/** Replaces the `loading` prop of `Button`, whose progress bar cannot be named or hidden. */
+function renderSpinner({ color }: IconProps): ReactNode {
+  return <ActivityIndicator aria-hidden color={color} size={ICON_SIZE.sm} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { IconButton } from 'react-native-paper';
-import { BORDER_WIDTH, ICON_SIZE, RADIUS, SIZE } from '@/constants/layout';
-import { createStyleHook, usePalette } from '@/hooks/use-palette';
+import { ICON_SIZE, RADIUS, SIZE } from '@/constants/layout';
+import { usePalette } from '@/hooks/use-palette';
 import type { IconName } from './AppIcon';
+import { useControlStyles } from './control-styles';
 
 interface IconActionProps {
   icon: IconName;
@@ -23,7 +25,7 @@ export function IconAction({
   disabled,
 }: IconActionProps): ReactNode {
   const palette = usePalette();
-  const styles = useStyles();
+  const controlStyles = useControlStyles();
   return (
     <IconButton
       icon={icon}
@@ -33,21 +35,16 @@ export function IconAction({
       disabled={disabled}
       hitSlop={0}
       onPress={() => onPress()}
-      style={[styles.button, !plain && styles.outlined]}
+      style={[styles.button, !plain && controlStyles.outlined]}
     />
   );
 }
 
-const useStyles = createStyleHook((palette) => ({
+const styles = StyleSheet.create({
   button: {
     width: SIZE.touchTarget,
     height: SIZE.touchTarget,
     margin: 0,
     borderRadius: RADIUS.control,
   },
-  outlined: {
-    borderWidth: BORDER_WIDTH.regular,
-    borderColor: palette.outlineVariant,
-    backgroundColor: palette.surface,
-  },
-}));
+});

@@ -1,10 +1,14 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Chip } from 'react-native-paper';
-import { BORDER_WIDTH, RADIUS, SIZE, SPACING } from '@/constants/layout';
+import { SIZE, SPACING } from '@/constants/layout';
 import { FONT_FAMILY, TEXT_STYLES } from '@/constants/typography';
-import { createStyleHook, usePalette } from '@/hooks/use-palette';
+import { usePalette } from '@/hooks/use-palette';
 import { useServices } from '@/hooks/use-services';
 import { AppIcon, type IconName } from './AppIcon';
+import { AppText } from './AppText';
+import { useControlStyles } from './control-styles';
+import { Touchable } from './Touchable';
 
 /** The longest kind label fits on one line of a 320-point screen at this font scale. */
 const MAX_FONT_SCALE = 1.7;
@@ -15,6 +19,8 @@ interface SelectableChipProps {
   selected?: boolean;
   icon?: IconName;
   accessibilityLabel?: string;
+  /** Wraps a long label, and omits `icon`. */
+  multiline?: boolean;
 }
 
 export function SelectableChip({
@@ -23,15 +29,33 @@ export function SelectableChip({
   selected = false,
   icon,
   accessibilityLabel = label,
+  multiline,
 }: SelectableChipProps): ReactNode {
   const palette = usePalette();
-  const styles = useStyles();
+  const controlStyles = useControlStyles();
   const { haptics } = useServices();
   const color = selected ? palette.onPrimaryContainer : palette.onSurface;
+  const chipStyle = [controlStyles.chip, selected && controlStyles.selectedChip];
+  const labelStyle = [styles.label, selected && styles.selectedLabel, { color }];
 
   function handlePress(): void {
     haptics.signalSelection();
     onPress();
+  }
+
+  // Paper's `Chip` always truncates its label to one line.
+  if (multiline) {
+    return (
+      <Touchable
+        aria-label={accessibilityLabel}
+        accessibilityState={{ selected }}
+        onPress={handlePress}
+        style={[chipStyle, styles.multilineChip]}>
+        <AppText maxFontSizeMultiplier={MAX_FONT_SCALE} style={labelStyle}>
+          {label}
+        </AppText>
+      </Touchable>
+    );
   }
 
   return (
@@ -44,27 +68,15 @@ export function SelectableChip({
       accessibilityLabel={accessibilityLabel}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       onPress={handlePress}
-      style={[styles.chip, selected && styles.selectedChip]}
-      textStyle={[styles.label, selected && styles.selectedLabel, { color }]}>
+      style={chipStyle}
+      textStyle={labelStyle}>
       {label}
     </Chip>
   );
 }
 
-const useStyles = createStyleHook((palette) => ({
-  chip: {
-    maxWidth: '100%',
-    borderRadius: RADIUS.control,
-    borderColor: palette.outlineVariant,
-    backgroundColor: palette.surface,
-  },
-  // The negative margin offsets the wider border, so that selection moves no other chip.
-  selectedChip: {
-    margin: BORDER_WIDTH.regular - BORDER_WIDTH.selected,
-    borderWidth: BORDER_WIDTH.selected,
-    borderColor: palette.primary,
-    backgroundColor: palette.primaryContainer,
-  },
+const styles = StyleSheet.create({
+  multilineChip: { paddingHorizontal: SPACING.md },
   label: {
     ...TEXT_STYLES.control,
     minWidth: SPACING.lg + SPACING.xs,
@@ -72,4 +84,4 @@ const useStyles = createStyleHook((palette) => ({
     marginVertical: (SIZE.touchTarget - TEXT_STYLES.control.lineHeight) / 2,
   },
   selectedLabel: { fontFamily: FONT_FAMILY.semibold },
-}));
+});

@@ -1,5 +1,6 @@
 import { formatCount } from '@dockleaf/core/text/count-format';
 import { BACKUP_LIMITS_TEXT, backupRejectionMessages } from './backup-rejections';
+import { commonMessages } from './common';
 import { restoreMessages } from './restore';
 
 export const backupMessages = {
@@ -67,7 +68,7 @@ export const backupMessages = {
   confirm: 'Yes, I saved it',
   shareAgain: 'No, share it again',
   confirmed: 'Backup complete.',
-  shareErrors: { unexpected: 'The share sheet didn’t open. Please try again.' },
+  shareErrors: { unexpected: commonMessages.shareError },
   confirmErrors: { unexpected: 'That wasn’t recorded. Please try again.' },
   rejections: backupRejectionMessages,
   restore: restoreMessages,

@@ -1,4 +1,5 @@
 import { formatCount } from '@dockleaf/core/text/count-format';
+import { WEEKDAY_NAMES, type Weekday } from '@dockleaf/core/time/weekday';
 
 export const commonMessages = {
   back: 'Back',
@@ -16,7 +17,12 @@ export const commonMessages = {
   journalTab: 'Journal',
   insightsTab: 'Insights',
   openJournal: 'Go to Journal',
+  openSettings: 'Open settings',
+  shareError: 'The share sheet didn’t open. Please try again.',
+  formatLengthError: (maxLength: number) => `Shorten this to ${maxLength} characters or fewer.`,
+  formatDayCount: (count: number) => formatCount(count, 'day'),
   formatReactionCount: (count: number) => formatCount(count, 'reaction'),
+  formatWeekdayInitial: (weekday: Weekday) => WEEKDAY_NAMES[weekday].charAt(0),
   timePicker: {
     title: 'Select time',
     steps: [

@@ -7,6 +7,7 @@ import {
   type CustomFieldType,
 } from '@dockleaf/core/custom-field/custom-field';
 import type { CustomFieldFormErrorCode } from '@dockleaf/core/custom-field/custom-field-form';
+import { commonMessages } from './common';
 
 const CHANGE_ERRORS = {
   field_not_found: 'This field no longer exists.',
@@ -78,10 +79,10 @@ export const customFieldsMessages = {
   ] satisfies CustomFieldDefinition[],
   fieldErrors: {
     name_required: 'Enter a name for this field.',
-    name_too_long: `Shorten this to ${MAX_FIELD_NAME_LENGTH} characters or fewer.`,
+    name_too_long: commonMessages.formatLengthError(MAX_FIELD_NAME_LENGTH),
     name_taken: 'You already have a field with this name. Choose another.',
     choice_required: 'Enter this choice.',
-    choice_too_long: `Shorten this to ${MAX_CHOICE_LENGTH} characters or fewer.`,
+    choice_too_long: commonMessages.formatLengthError(MAX_CHOICE_LENGTH),
     choice_duplicate: 'This choice is already in the list. Enter a different one.',
     choices_too_few: `Enter at least ${MIN_CHOICE_COUNT} choices.`,
     choices_too_many: `Keep to ${MAX_CHOICE_COUNT} choices or fewer.`,

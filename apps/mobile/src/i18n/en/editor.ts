@@ -7,6 +7,7 @@ import {
   type TriggerKind,
 } from '@dockleaf/core/reaction/reaction';
 import type { ReactionFormErrorCode } from '@dockleaf/core/reaction/reaction-form-schema';
+import { commonMessages } from './common';
 
 export const editorMessages = {
   newTitle: 'New reaction',
@@ -60,9 +61,9 @@ export const editorMessages = {
     severity_required: 'Choose a severity from 1 to 5.',
     content_required: 'Add at least one trigger, symptom or note.',
     duration_invalid: `Enter whole minutes from 1 to ${MAX_DURATION_MIN} (7 days).`,
-    short_text_too_long: `Shorten this to ${MAX_SHORT_TEXT_LENGTH} characters or fewer.`,
-    notes_too_long: `Shorten this to ${MAX_NOTES_LENGTH} characters or fewer.`,
-    custom_value_too_long: `Shorten this to ${MAX_CUSTOM_VALUE_LENGTH} characters or fewer.`,
+    short_text_too_long: commonMessages.formatLengthError(MAX_SHORT_TEXT_LENGTH),
+    notes_too_long: commonMessages.formatLengthError(MAX_NOTES_LENGTH),
+    custom_value_too_long: commonMessages.formatLengthError(MAX_CUSTOM_VALUE_LENGTH),
     choice_invalid: 'Choose one of the options.',
     number_invalid: 'Enter just a number, such as 15 or 2.5.',
     number_ambiguous:

@@ -1,5 +1,6 @@
 import { MAX_REPORT_NAME_LENGTH } from '@dockleaf/core/settings/settings';
 import { formatCount } from '@dockleaf/core/text/count-format';
+import { commonMessages } from './common';
 
 const NO_ENTRIES = 'No entries in range';
 const NAME_TOO_LONG = `Use at most ${MAX_REPORT_NAME_LENGTH} characters for the name.`;
@@ -18,7 +19,6 @@ export const exportMessages = {
     sharing: 'Send it by email, SMS or any app',
   },
   dateRange: 'Date range',
-  formatDayCount: (dayCount: number) => formatCount(dayCount, 'day'),
   allDates: 'All',
   customDates: 'Custom',
   changeDates: 'Change dates',
@@ -65,7 +65,7 @@ export const exportMessages = {
   share: 'Share',
   shareErrors: {
     file_missing: FILE_MISSING,
-    unexpected: 'The share sheet didn’t open. Please try again.',
+    unexpected: commonMessages.shareError,
   },
   messageHint: 'Email and SMS send text. To attach the file, use Share.',
   channels: {

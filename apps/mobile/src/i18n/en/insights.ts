@@ -6,7 +6,6 @@ function formatFraction(count: number, totalCount: number): string {
 
 export const insightsMessages = {
   period: 'Period',
-  formatPeriod: (dayCount: number) => `${dayCount} days`,
   formatFraction,
   formatShareCaption: (totalCount: number) => `Share of ${formatCount(totalCount, 'reaction')}`,
   journalHint: 'Shows these reactions in the Journal',

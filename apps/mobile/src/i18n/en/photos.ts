@@ -23,7 +23,6 @@ export const photosMessages = {
     title: 'Camera access is off',
     message: 'Allow it in your phone’s settings, or choose a photo you already have.',
   },
-  openSettings: 'Open settings',
   openSettingsErrors: {
     unexpected: 'Settings didn’t open. Look for Dockleaf in your phone’s Settings app.',
   },

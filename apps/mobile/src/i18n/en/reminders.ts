@@ -1,5 +1,4 @@
 import { MAX_REMINDER_COUNT, MAX_REMINDER_LABEL_LENGTH } from '@dockleaf/core/reminder/reminder';
-import { WEEKDAY_NAMES, type Weekday } from '@dockleaf/core/time/weekday';
 
 const DEFAULT_LABEL = 'Anything to log today?';
 const LIMIT_MESSAGE = `You can have up to ${MAX_REMINDER_COUNT} reminders. Delete one to add another.`;
@@ -15,7 +14,6 @@ export const remindersMessages = {
     title: 'No reminders yet',
     message: 'Get a nudge to log reactions while the details are still fresh.',
   },
-  formatWeekdayInitial: (weekday: Weekday) => WEEKDAY_NAMES[weekday].slice(0, 1),
   everyDay: 'Every day',
   noWeekdays: 'No days chosen',
   tomorrow: 'Tomorrow',
@@ -32,7 +30,6 @@ export const remindersMessages = {
   },
   lapsedNotice:
     'Your reminders keep running. Changing them needs a subscription, but you can silence them in your phone’s settings.',
-  openSettings: 'Open settings',
   settingErrors: {
     unexpected: 'That didn’t open. Look for Dockleaf in your phone’s Settings app.',
   },

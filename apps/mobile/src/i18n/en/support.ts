@@ -3,6 +3,7 @@ import {
   MAX_SUPPORT_MESSAGE_LENGTH,
   type SupportFormErrorCode,
 } from '@dockleaf/core/support/support-form';
+import { commonMessages } from './common';
 
 export const supportMessages = {
   topics: {
@@ -43,7 +44,7 @@ export const supportMessages = {
   },
   fieldErrors: {
     message_required: 'Write a message first.',
-    message_too_long: `Shorten this to ${MAX_SUPPORT_MESSAGE_LENGTH} characters or fewer.`,
-    contact_too_long: `Shorten this to ${MAX_CONTACT_LENGTH} characters or fewer.`,
+    message_too_long: commonMessages.formatLengthError(MAX_SUPPORT_MESSAGE_LENGTH),
+    contact_too_long: commonMessages.formatLengthError(MAX_CONTACT_LENGTH),
   } satisfies Record<SupportFormErrorCode, string>,
 };
