@@ -16,6 +16,8 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
     version: '1.0.0',
     scheme: 'dockleaf',
     platforms: ['ios', 'android'],
+    // On a phone in landscape, the keyboard would cover a whole form. An iPad still rotates.
+    orientation: 'portrait',
     userInterfaceStyle: 'automatic',
     icon: `${assetDirectory}/icon.png`,
     ios: {

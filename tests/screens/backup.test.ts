@@ -152,6 +152,14 @@ describe('the prompt in the Journal', () => {
     expect(screen.queryByText('Time for a backup')).not.toBeOnTheScreen();
   });
 
+  it('is absent while the Journal is filtered', async () => {
+    await renderApp({ reactions });
+
+    await pressButton(/^Wednesday, May 12/);
+
+    expect(screen.queryByText('Time for a backup')).not.toBeOnTheScreen();
+  });
+
   it('is gone after the backup that it leads to', async () => {
     await renderApp({ reactions });
     await pressButton('Back up now');

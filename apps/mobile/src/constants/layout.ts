@@ -16,6 +16,7 @@ export const SIZE = {
   tabBar: 58,
   iconTile: 36,
   maxContentWidth: 640,
+  minDialogWidth: 304,
   maxDialogWidth: 420,
 } as const;
 

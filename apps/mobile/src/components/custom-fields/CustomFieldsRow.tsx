@@ -11,7 +11,7 @@ export function CustomFieldsRow(): ReactNode {
     <LinkRow
       icon="options-outline"
       title={messages.customFields.title}
-      value={activeCount > 0 ? String(activeCount) : undefined}
+      valueText={activeCount > 0 ? String(activeCount) : undefined}
       onPress={() => router.navigate('/settings/custom-fields')}
     />
   );

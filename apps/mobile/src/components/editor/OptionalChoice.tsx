@@ -44,7 +44,7 @@ export function OptionalChoice<Value extends string | number>({
           </Touchable>
         )}
       </View>
-      <WrapRow>
+      <WrapRow style={styles.options}>
         {options.map((option) => (
           <SelectableChip
             key={option.value}
@@ -63,5 +63,7 @@ export function OptionalChoice<Value extends string | number>({
 const styles = StyleSheet.create({
   labelRow: { flexDirection: 'row', alignItems: 'center', minHeight: SIZE.touchTarget },
   label: { flex: 1 },
+  // Six stress chips fit on a row of a 320-point screen.
+  options: { gap: SPACING.xs },
   clearButton: { alignSelf: 'stretch', justifyContent: 'center', paddingLeft: SPACING.md },
 });

@@ -11,6 +11,7 @@ import { StatusView } from '@/components/ui/StatusView';
 import { SPACING } from '@/constants/layout';
 import { useJournalFilters } from '@/hooks/use-journal-filters';
 import { messages } from '@/i18n/messages';
+import { hasActiveFilter } from '@dockleaf/core/journal/journal-filters';
 import type { JournalMonth } from '@dockleaf/core/journal/journal-page';
 import type { Reaction } from '@dockleaf/core/reaction/reaction';
 import { DayStrip } from './DayStrip';
@@ -51,7 +52,7 @@ export function JournalList({ monthsQuery }: JournalListProps): ReactNode {
       <DraftPrompt />
       <DayStrip />
       <FilterBar />
-      <BackupPrompt />
+      {!hasActiveFilter(filters) && <BackupPrompt />}
     </View>
   );
   const noMatchesView = (

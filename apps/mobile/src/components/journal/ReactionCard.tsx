@@ -84,5 +84,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md + SPACING.xxs,
   },
-  title: { flexGrow: 1, flexBasis: MIN_TITLE_WIDTH },
+  title: { flexGrow: 1, flexBasis: MIN_TITLE_WIDTH, minWidth: MIN_TITLE_WIDTH },
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
-import { RADIUS, SPACING } from '@/constants/layout';
+import { RADIUS, SINGLE_LINE_MAX_FONT_SCALE, SPACING } from '@/constants/layout';
 import { usePalette } from '@/hooks/use-palette';
 import { SEVERITIES, type Severity } from '@dockleaf/core/reaction/reaction';
 import { SEVERITY_LEVEL_LABELS } from '@dockleaf/core/reaction/reaction-labels';
@@ -31,7 +31,11 @@ export function SeverityTag({ severity }: SeverityTagProps): ReactNode {
           );
         })}
       </View>
-      <AppText variant="caption" weight="semibold" color={onContainer}>
+      <AppText
+        variant="caption"
+        weight="semibold"
+        color={onContainer}
+        maxFontSizeMultiplier={SINGLE_LINE_MAX_FONT_SCALE}>
         {SEVERITY_LEVEL_LABELS[severity]}
       </AppText>
     </View>

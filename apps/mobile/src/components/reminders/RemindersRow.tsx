@@ -10,7 +10,7 @@ export function RemindersRow(): ReactNode {
     <LinkRow
       icon="notifications-outline"
       title={messages.reminders.title}
-      value={enabledReminders && messages.reminders.formatEnabledCount(enabledReminders.length)}
+      valueText={enabledReminders && messages.reminders.formatEnabledCount(enabledReminders.length)}
       onPress={() => router.navigate('/settings/reminders')}
     />
   );

@@ -46,7 +46,13 @@ export function AppDialog({
 }
 
 const styles = StyleSheet.create({
-  dialog: { alignSelf: 'center', width: '90%', marginHorizontal: 0, borderRadius: RADIUS.dialog },
+  dialog: {
+    alignSelf: 'center',
+    width: '90%',
+    minWidth: SIZE.minDialogWidth,
+    marginHorizontal: 0,
+    borderRadius: RADIUS.dialog,
+  },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.xl, paddingBottom: SPACING.xxs },
   buttons: { justifyContent: 'flex-end', padding: SPACING.md },
 });

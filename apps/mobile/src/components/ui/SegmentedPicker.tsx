@@ -56,6 +56,7 @@ export function SegmentedPicker<Value extends string | number>({
 const useStyles = createStyleHook((palette) => ({
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     padding: SPACING.xxs,
     borderRadius: RADIUS.control,
     backgroundColor: palette.surfaceVariant,
@@ -65,6 +66,7 @@ const useStyles = createStyleHook((palette) => ({
     flexShrink: 1,
     justifyContent: 'center',
     minWidth: SIZE.touchTarget,
+    paddingHorizontal: SPACING.xs,
     minHeight: SIZE.touchTarget - 2 * SPACING.xxs,
     borderRadius: RADIUS.control - SPACING.xxs,
     borderWidth: BORDER_WIDTH.regular,

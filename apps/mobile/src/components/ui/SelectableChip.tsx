@@ -79,7 +79,6 @@ const styles = StyleSheet.create({
   multilineChip: { paddingHorizontal: SPACING.md },
   label: {
     ...TEXT_STYLES.control,
-    minWidth: SPACING.lg + SPACING.xs,
     textAlign: 'center',
     marginVertical: (SIZE.touchTarget - TEXT_STYLES.control.lineHeight) / 2,
   },

@@ -1,4 +1,4 @@
-import { BORDER_WIDTH, RADIUS } from '@/constants/layout';
+import { BORDER_WIDTH, RADIUS, SIZE } from '@/constants/layout';
 import { createStyleHook } from '@/hooks/use-palette';
 
 /** The border and fill of chips, options and outlined buttons. The caller adds the layout. */
@@ -16,7 +16,7 @@ export const useControlStyles = createStyleHook((palette) => {
     tinted,
     selected,
     card: { ...outlined, borderRadius: RADIUS.card, borderWidth: BORDER_WIDTH.selected },
-    chip: { ...outlined, maxWidth: '100%' },
+    chip: { ...outlined, minWidth: SIZE.touchTarget, maxWidth: '100%' },
     // The negative margin offsets the wider border, so that selection moves no other chip.
     selectedChip: { ...selected, margin: BORDER_WIDTH.regular - BORDER_WIDTH.selected },
   };
