@@ -8,6 +8,7 @@ describe('parseTriggerNames', () => {
     ['Crème  brûlée', ['creme brulee']],
     ['花生，虾', ['花生', '虾']],
     ['Milk 3,5%', ['milk 3,5%']],
+    ['Nuts (cashew, pecan), egg', ['nuts (cashew, pecan)', 'egg']],
     [' , ', []],
   ])('splits %j into the keys %j', (detail, expectedKeys) => {
     const names = parseTriggerNames({ kind: 'food', detail });
@@ -20,10 +21,20 @@ describe('toggleTriggerName', () => {
   const peanut = { kind: 'food', key: 'peanut', label: 'Peanut' } as const;
 
   it('appends a name that is not listed', () => {
-    expect(toggleTriggerName('Shrimp', peanut)).toBe('Shrimp, Peanut');
+    expect(toggleTriggerName('Shrimp', peanut, [peanut])).toBe('Shrimp, Peanut');
+  });
+
+  it('completes a partly typed last name', () => {
+    expect(toggleTriggerName('Shrimp, pea', peanut, [peanut])).toBe('Shrimp, Peanut');
+  });
+
+  it('keeps a known name that the new name starts with', () => {
+    const pea = { kind: 'food', key: 'pea', label: 'Pea' } as const;
+
+    expect(toggleTriggerName('Pea', peanut, [pea, peanut])).toBe('Pea, Peanut');
   });
 
   it('removes a listed name in any spelling', () => {
-    expect(toggleTriggerName('PEANUT, Shrimp', peanut)).toBe('Shrimp');
+    expect(toggleTriggerName('PEANUT, Shrimp', peanut, [peanut])).toBe('Shrimp');
   });
 });

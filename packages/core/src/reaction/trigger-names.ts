@@ -9,12 +9,13 @@ export interface TriggerName {
   label: string;
 }
 
-// A comma between two digits is a decimal or thousands separator, as in `Ramipril 2,5 mg`.
-const NAME_SEPARATOR = /[;，；、\n]|,(?!\d)|(?<!\d),/;
+// A comma does not end a name inside parentheses, as in `nuts (cashew, pecan)`, or between two
+// digits, as in `Ramipril 2,5 mg`.
+const NAME_PATTERN = /(?:\([^()]*\)|\d,(?=\d)|[^,;，；、\n])+/g;
 
 export function parseTriggerNames({ kind, detail }: ReactionTrigger): TriggerName[] {
   const names: TriggerName[] = [];
-  for (const item of detail?.split(NAME_SEPARATOR) ?? []) {
+  for (const item of detail?.match(NAME_PATTERN) ?? []) {
     const key = foldText(item);
     if (key !== '' && !names.some((name) => name.key === key)) {
       names.push({ kind, key, label: item.trim() });
@@ -27,10 +28,25 @@ export function includesTriggerName(detail: string, { kind, key }: TriggerName):
   return parseTriggerNames({ kind, detail }).some((name) => name.key === key);
 }
 
-/** Returns `detail` with `name` appended, or with `name` removed if it is already listed. */
-export function toggleTriggerName(detail: string, name: TriggerName): string {
+/**
+ * Removes `name` from `detail` if it is listed. Otherwise appends it, in place of a last name that
+ * is a partly typed `name` and not itself one of `knownNames`.
+ */
+export function toggleTriggerName(
+  detail: string,
+  name: TriggerName,
+  knownNames: TriggerName[],
+): string {
   const names = parseTriggerNames({ kind: name.kind, detail });
-  const otherNames = names.filter(({ key }) => key !== name.key);
-  const newNames = otherNames.length < names.length ? otherNames : [...names, name];
-  return newNames.map(({ label }) => label).join(', ');
+  if (includesTriggerName(detail, name))
+    return joinNames(names.filter(({ key }) => key !== name.key));
+
+  const lastKey = names.at(-1)?.key ?? '';
+  const isPartlyTyped =
+    name.key.startsWith(lastKey) && !knownNames.some(({ key }) => key === lastKey);
+  return joinNames([...(isPartlyTyped ? names.slice(0, -1) : names), name]);
+}
+
+function joinNames(names: TriggerName[]): string {
+  return names.map(({ label }) => label).join(', ');
 }

@@ -20,14 +20,13 @@ export function TriggerDetailField({ kind, suggestions }: TriggerDetailFieldProp
   const name = `triggerDetails.${kind}` as const;
   const { control, setValue } = useFormContext<ReactionFormValues>();
   const detail = useWatch({ control, name });
-  const chips = suggestions
-    .filter((suggestion) => suggestion.kind === kind)
-    .map((suggestion) => ({
-      label: suggestion.label,
-      selected: includesTriggerName(detail, suggestion),
-      onPress: () =>
-        setValue(name, toggleTriggerName(detail, suggestion), { shouldValidate: true }),
-    }));
+  const knownNames = suggestions.filter((suggestion) => suggestion.kind === kind);
+  const chips = knownNames.map((suggestion) => ({
+    label: suggestion.label,
+    selected: includesTriggerName(detail, suggestion),
+    onPress: () =>
+      setValue(name, toggleTriggerName(detail, suggestion, knownNames), { shouldValidate: true }),
+  }));
   return (
     <>
       <EditorTextField name={name} label={messages.editor.triggerDetailLabels[kind]} />
