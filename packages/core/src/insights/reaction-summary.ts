@@ -1,6 +1,6 @@
 import type { ReactionContent, Severity } from '../reaction/reaction';
 
-const MIN_HIGH_SEVERITY = 4;
+export const MIN_HIGH_SEVERITY = 4;
 
 export interface ReactionSummary {
   reactionCount: number;

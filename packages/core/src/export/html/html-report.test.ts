@@ -124,6 +124,17 @@ describe('the summary', () => {
     expect(readSection(html, 'Named triggers')).toMatch(/ 3 more under All reactions$/);
   });
 
+  it('lists the rarest named trigger if its reaction was severe', () => {
+    const html = renderHtml({
+      reactions: buildReactions(29, (index) => ({
+        triggers: [{ kind: 'food', detail: index === 0 ? 'Walnut' : `Dish ${index % 14}` }],
+        severity: index === 0 ? 5 : 1,
+      })),
+    });
+
+    expect(readSection(html, 'Named triggers')).toContain('Walnut');
+  });
+
   it('lists severity 4 and 5, and breathing trouble at any severity, as serious', () => {
     const html = renderHtml({
       reactions: [

@@ -1,5 +1,5 @@
 import type { MedicationCount, TriggerNameCount } from '../../insights/name-counts';
-import { isSeriousReaction } from '../../insights/reaction-summary';
+import { isSeriousReaction, MIN_HIGH_SEVERITY } from '../../insights/reaction-summary';
 import type { Reaction } from '../../reaction/reaction';
 import { SYMPTOM_KIND_LABELS, TRIGGER_KIND_LABELS } from '../../reaction/reaction-labels';
 import { formatTimestamp } from '../../time/time-format';
@@ -13,23 +13,30 @@ const MAX_TRIGGER_NAME_ROW_COUNT = 12;
 const MAX_MEDICATION_ROW_COUNT = 6;
 const MAX_DOSE_COUNT = 3;
 
+/** A name that had a high severity is listed however rare it is. */
 export function renderTriggerNames(triggerNames: TriggerNameCount[]): Html {
-  const rows = triggerNames.map(({ label, kind, count, worstSeverity }) => [
+  const listedNames = triggerNames.filter(
+    ({ worstSeverity }, index) =>
+      index < MAX_TRIGGER_NAME_ROW_COUNT || worstSeverity >= MIN_HIGH_SEVERITY,
+  );
+  const rows = listedNames.map(({ label, kind, count, worstSeverity }) => [
     buildHtml`${label} <span class="muted">(${TRIGGER_KIND_LABELS[kind].toLowerCase()})</span>`,
     count,
     formatSeverityScore(worstSeverity),
   ]);
   const headers = ['Trigger', 'Reactions', 'Worst'];
-  return renderSection('Named triggers', renderRanking(headers, rows, MAX_TRIGGER_NAME_ROW_COUNT));
+  return renderSection('Named triggers', renderRanking(headers, rows, triggerNames.length));
 }
 
 export function renderMedications(medications: MedicationCount[]): Html {
-  const rows = medications.map(({ label, doses, count }) => [
-    buildHtml`${label} <span class="muted">${formatDoses(doses)}</span>`,
-    count,
-  ]);
+  const rows = medications
+    .slice(0, MAX_MEDICATION_ROW_COUNT)
+    .map(({ label, doses, count }) => [
+      buildHtml`${label} <span class="muted">${formatDoses(doses)}</span>`,
+      count,
+    ]);
   const headers = ['Medication', 'Reactions'];
-  return renderSection('Medications taken', renderRanking(headers, rows, MAX_MEDICATION_ROW_COUNT));
+  return renderSection('Medications taken', renderRanking(headers, rows, medications.length));
 }
 
 export function renderSeriousReactions(report: Report): Html {
@@ -49,11 +56,11 @@ export function renderSeriousReactions(report: Report): Html {
   );
 }
 
-function renderRanking(headers: string[], rows: HtmlValue[][], maxRowCount: number): HtmlValue {
+function renderRanking(headers: string[], rows: HtmlValue[][], totalCount: number): HtmlValue {
   if (rows.length === 0) return null;
-  const omittedCount = rows.length - maxRowCount;
+  const omittedCount = totalCount - rows.length;
   return [
-    renderTable('ranking', headers, rows.slice(0, maxRowCount)),
+    renderTable('ranking', headers, rows),
     omittedCount > 0 && buildHtml`<small>${omittedCount} more under All reactions</small>`,
   ];
 }
