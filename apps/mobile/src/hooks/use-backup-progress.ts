@@ -1,5 +1,8 @@
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useRef, useState } from 'react';
+import { messages } from '@/i18n/messages';
 import type { ProgressObserver } from '@dockleaf/core/progress';
+import { useSnackbar } from './use-snackbar';
 
 export interface BackupProgress {
   /** Null unless a running operation has reported progress. */
@@ -8,11 +11,13 @@ export interface BackupProgress {
   cancelOperation: () => void;
 }
 
-/** Tracks one operation at a time, and cancels it when the screen is left. */
+/** Tracks one operation at a time, and keeps the screen open until it ends or is cancelled. */
 export function useBackupProgress(): BackupProgress {
   const [fraction, setFraction] = useState<number | null>(null);
   const controllerRef = useRef<AbortController | null>(null);
+  const showSnackbar = useSnackbar();
 
+  usePreventRemove(fraction !== null, () => showSnackbar(messages.backup.inProgress));
   useEffect(() => () => controllerRef.current?.abort(), []);
 
   return {

@@ -4,8 +4,8 @@ import { PRESS_GUARD_MS } from './use-press-guard';
 export type PressThrottle = (action: () => void) => void;
 
 /**
- * Returns a function that runs `action` and then ignores calls for `PRESS_GUARD_MS`. In a list whose
- * rows move after a press, the second press of a double press would activate another row.
+ * Returns a function that runs `action` and then ignores calls for `PRESS_GUARD_MS`. Otherwise a
+ * double press would repeat a fast action, or activate a row that moved after the first press.
  */
 export function usePressThrottle(): PressThrottle {
   const isThrottledRef = useRef(false);

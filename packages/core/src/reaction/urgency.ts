@@ -4,13 +4,16 @@ import type { ReactionFormValues } from './reaction-form';
 /** The Editor field whose value calls for the urgent notice. */
 export type UrgencySource = 'severity' | 'symptoms';
 
-/** Keeps `previousSource` while it applies, so the notice does not move when both fields do. */
-export function resolveUrgencySource(
+/** Returns the sources that apply to `form`. Those that `previousSources` lacks come first. */
+export function listUrgencySources(
   form: Pick<ReactionFormValues, UrgencySource>,
-  previousSource: UrgencySource | null,
-): UrgencySource | null {
+  previousSources: UrgencySource[],
+): UrgencySource[] {
   const sources: UrgencySource[] = [];
   if (form.severity === MAX_SEVERITY) sources.push('severity');
   if (form.symptoms.includes('breathing_trouble')) sources.push('symptoms');
-  return sources.find((source) => source === previousSource) ?? sources[0] ?? null;
+  return [
+    ...sources.filter((source) => !previousSources.includes(source)),
+    ...previousSources.filter((source) => sources.includes(source)),
+  ];
 }

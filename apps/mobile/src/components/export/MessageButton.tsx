@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { Platform, type StyleProp, type ViewStyle } from 'react-native';
 import { ActionButton } from '@/components/ui/ActionButton';
+import { usePressThrottle } from '@/hooks/use-press-throttle';
 import { useServiceAction } from '@/hooks/use-service-action';
 import { messages } from '@/i18n/messages';
 import { composeExportMessage } from '@/services/export-sharing-service';
@@ -25,6 +26,7 @@ export function MessageButton({
   style,
 }: MessageButtonProps): ReactNode {
   const { label, openError } = messages.export.channels[channel];
+  const throttlePress = usePressThrottle();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const composeAction = useServiceAction(composeExportMessage, {
     errorMessages: { message_too_long: null, unexpected: openError },
@@ -52,7 +54,7 @@ export function MessageButton({
         compact
         icon={CHANNEL_ICONS[channel]}
         label={label}
-        onPress={() => composeMessage('full')}
+        onPress={() => throttlePress(() => composeMessage('full'))}
         style={style}
       />
       {isDialogOpen && (

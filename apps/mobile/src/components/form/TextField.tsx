@@ -6,7 +6,7 @@ import { createStyleHook } from '@/hooks/use-palette';
 import { FieldError } from './FieldError';
 
 /** Longer text scrolls inside the input, which keeps the caret above the keyboard. */
-const MULTILINE_HEIGHT = 128;
+const MULTILINE_HEIGHT = 100;
 
 export interface TextFieldProps extends Omit<TextInputProps, 'label' | 'error' | 'style'> {
   label: string;
@@ -44,5 +44,11 @@ const useStyles = createStyleHook((palette) => ({
   outline: { borderRadius: RADIUS.control },
   input: { backgroundColor: palette.background },
   singleLineInput: { height: SIZE.textInput },
-  multilineContent: { height: MULTILINE_HEIGHT },
+  // Text scrolls through padding, and would run under the label.
+  multilineContent: {
+    height: MULTILINE_HEIGHT,
+    marginVertical: SPACING.md + SPACING.xxs,
+    paddingTop: 0,
+    paddingBottom: 0,
+  },
 }));

@@ -7,6 +7,7 @@ import { UnsavedChangesGuard } from '@/components/form/UnsavedChangesGuard';
 import { ScrollPage } from '@/components/page/ScrollPage';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
+import { usePressThrottle } from '@/hooks/use-press-throttle';
 import { useSupportForm } from '@/hooks/use-support-form';
 import { messages } from '@/i18n/messages';
 import type { SupportFormValues } from '@dockleaf/core/support/support-form';
@@ -23,6 +24,7 @@ interface SupportFormProps {
 
 export function SupportForm({ topic, recipient, header, notice }: SupportFormProps): ReactNode {
   const text = messages.support;
+  const throttlePress = usePressThrottle();
   const { form, submitForm, isPending, errorMessage, isInComposer } = useSupportForm(
     topic,
     recipient,
@@ -33,7 +35,7 @@ export function SupportForm({ topic, recipient, header, notice }: SupportFormPro
       label={text.send}
       icon="paper-plane-outline"
       loading={isPending}
-      onPress={submitForm}
+      onPress={() => throttlePress(submitForm)}
     />
   );
   return (

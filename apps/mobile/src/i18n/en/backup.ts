@@ -47,6 +47,7 @@ export const backupMessages = {
     message: 'Keep this screen open. You’ll choose where to save the file next.',
     meterLabel: 'Backing up',
   },
+  inProgress: 'This is still running. Wait for it to finish, or press Cancel.',
   cancelled: 'Backup cancelled.',
   createErrors: {
     cancelled: null,

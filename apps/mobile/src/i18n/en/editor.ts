@@ -65,7 +65,7 @@ export const editorMessages = {
     notes_too_long: commonMessages.formatLengthError(MAX_NOTES_LENGTH),
     custom_value_too_long: commonMessages.formatLengthError(MAX_CUSTOM_VALUE_LENGTH),
     choice_invalid: 'Choose one of the options.',
-    number_invalid: 'Enter just a number, such as 15 or 2.5.',
+    number_invalid: 'Enter just a number, with no unit or thousands separator.',
     number_ambiguous:
       'This could mean thousands or a decimal. For thousands, leave out the separator, as in 1000.',
   } satisfies Record<ReactionFormErrorCode, string>,

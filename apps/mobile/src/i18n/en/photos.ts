@@ -16,7 +16,7 @@ export const photosMessages = {
   formatRemove: (index: number) => `Remove photo ${index + 1}`,
   removeDialog: {
     title: 'Remove this photo?',
-    message: 'A photo taken in Dockleaf has no copy in your photo library.',
+    message: 'If you took it in Dockleaf, your photo library has no copy of it.',
     confirmLabel: 'Remove',
   },
   permissionDenied: {
