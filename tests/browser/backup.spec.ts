@@ -1,12 +1,13 @@
 import { readFile } from 'node:fs/promises';
 import { expect, type Page } from '@playwright/test';
 import { readBackupJson } from '../support/backup-files';
-import { clickButton, openJournal } from '../support/preview-actions';
 import {
   chooseBackupFile,
+  confirmRestore,
   openBackupScreen,
   openRestoreScreen,
-} from '../support/preview-backup-actions';
+} from '../support/backup-preview-actions';
+import { clickButton, openJournal } from '../support/preview-actions';
 import { test } from '../support/preview-test';
 
 async function downloadBackupFile(page: Page) {
@@ -32,7 +33,7 @@ test('a downloaded backup restores the same reactions into an empty journal', as
   await openRestoreScreen(page);
   await chooseBackupFile(page, file);
   await expect(page.getByLabel('New reactions: 600')).toBeVisible();
-  await clickButton(page, 'Restore');
+  await confirmRestore(page);
   await clickButton(page, 'Go to Journal');
   await expect(page).toHaveURL('/');
 

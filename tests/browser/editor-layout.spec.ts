@@ -6,8 +6,8 @@ import {
   openFirstRun,
   openJournal,
 } from '../support/preview-actions';
+import { applyTextScale, listClippedTexts } from '../support/preview-layout';
 import { test } from '../support/preview-test';
-import { applyTextScale } from '../support/screen-layout';
 
 const NOTES_LABEL = 'Notes (optional)';
 const LONGEST_NOTE = 'Hives on both arms.\n'.repeat(100);
@@ -31,6 +31,19 @@ test.describe('within the safe area of a 390×844 phone', () => {
     await expect(page.getByRole('button', { name: 'Breathing trouble' })).toBeInViewport(
       FULLY_VISIBLE,
     );
+  });
+});
+
+test.describe('on a 320×568 phone', () => {
+  test.use({ viewport: { width: 320, height: 568 } });
+
+  test('the urgent notice scrolls into view', async ({ page }) => {
+    await openEditor(page);
+
+    await clickButton(page, 'Breathing trouble');
+
+    await expect(page.getByText(/^Happening now\?/)).toBeInViewport(FULLY_VISIBLE);
+    await expect(page.getByText(/This entry can wait\.$/)).toBeInViewport(FULLY_VISIBLE);
   });
 });
 
@@ -71,6 +84,25 @@ test.describe('with 200% text on a 320-point screen', () => {
     await applyTextScale(page, 2);
 
     await expect(page.getByRole('button', { name: 'I understand' })).toBeInViewport(FULLY_VISIBLE);
+  });
+
+  test('no label of the first run is clipped', async ({ page }) => {
+    await openFirstRun(page);
+
+    await applyTextScale(page, 2);
+
+    expect(await listClippedTexts(page)).toEqual([]);
+  });
+
+  test('no label of the Editor is clipped', async ({ page }) => {
+    // An empty journal has no suggestions, whose row scrolls beyond the viewport by design.
+    await openJournal(page);
+    await clickButton(page, 'Add');
+    await clickRadio(page, /^Severity 2/);
+
+    await applyTextScale(page, 2);
+
+    expect(await listClippedTexts(page)).toEqual([]);
   });
 
   test('Save is in view', async ({ page }) => {

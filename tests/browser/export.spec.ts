@@ -1,10 +1,10 @@
 import { readFile } from 'node:fs/promises';
 import { expect, type Page } from '@playwright/test';
 import { DISCLAIMER_LINE } from '@dockleaf/core/brand/brand';
-import { listAccessibilityViolations } from '../support/accessibility-audit';
 import { parseCsvRows } from '../support/export-fixtures';
-import { openExport, selectCustomRange } from '../support/export-preview-actions';
-import { clickButton, clickRadio } from '../support/preview-actions';
+import { openSampleExport } from '../support/export-preview-actions';
+import { listAccessibilityViolations } from '../support/preview-accessibility';
+import { clickButton, clickRadio, selectPickerDates } from '../support/preview-actions';
 import { test } from '../support/preview-test';
 
 async function downloadFile(page: Page) {
@@ -24,7 +24,7 @@ async function openReportPreview(page: Page) {
 }
 
 test.beforeEach(async ({ page }) => {
-  await openExport(page, 45);
+  await openSampleExport(page, 45);
   await clickRadio(page, 'All');
 });
 
@@ -38,7 +38,8 @@ test('a CSV download has a row for every reaction', async ({ page }) => {
 
 test('a custom range is in the name of the download', async ({ page }) => {
   await clickRadio(page, /^TXT/);
-  await selectCustomRange(page);
+  await clickRadio(page, 'Custom');
+  await selectPickerDates(page, ['2027-05-01', '2027-05-11']);
 
   const { name } = await downloadFile(page);
 
@@ -56,6 +57,14 @@ test('the report passes axe', async ({ page }) => {
   const report = await openReportPreview(page);
 
   expect(await listAccessibilityViolations(report)).toEqual([]);
+});
+
+test('the report forbids a page break inside a reaction', async ({ page }) => {
+  const report = await openReportPreview(page);
+
+  await report.emulateMedia({ media: 'print' });
+
+  await expect(report.getByRole('article').first()).toHaveCSS('break-inside', 'avoid');
 });
 
 test('the report fits the width of a small phone', async ({ page }) => {

@@ -1,6 +1,13 @@
 import { expect, type Page } from '@playwright/test';
-import { clickButton, clickControl, clickRadio, openJournal } from '../support/preview-actions';
-import { attachPhotos, drawRashJpeg } from '../support/preview-photos';
+import { openExportScreen } from '../support/export-preview-actions';
+import { attachPhotos, drawRashJpeg } from '../support/photo-preview-actions';
+import {
+  clickButton,
+  clickRadio,
+  clickTab,
+  openJournal,
+  saveEntry,
+} from '../support/preview-actions';
 import { test } from '../support/preview-test';
 import { addDailyReminder } from '../support/reminder-preview-actions';
 
@@ -9,19 +16,18 @@ async function logReactionWithPhoto(page: Page) {
   await clickRadio(page, /^Severity 2/);
   await clickButton(page, 'Rash');
   await attachPhotos(page, [await drawRashJpeg(page, 400, 300)]);
-  await clickButton(page, 'Save');
+  await saveEntry(page);
   await clickButton(page, 'Back');
 }
 
 async function viewInsights(page: Page) {
-  await page.getByRole('tab', { name: 'Insights' }).click();
+  await clickTab(page, 'Insights');
   await clickRadio(page, '365 days');
-  await page.getByRole('tab', { name: 'Journal' }).click();
+  await clickTab(page, 'Journal');
 }
 
 async function shareReport(page: Page) {
-  await clickButton(page, 'Journal menu');
-  await clickControl(page.getByRole('menuitem', { name: 'Export' }));
+  await openExportScreen(page);
   await clickButton(page, 'Generate');
   await Promise.all([page.waitForEvent('download'), clickButton(page, 'Share')]);
   await clickButton(page, 'Back');

@@ -1,10 +1,12 @@
 import { expect } from '@playwright/test';
-import { clickButton, clickRadio, fillInput } from '../support/preview-actions';
+import { TEST_TIME } from '../support/fixtures';
+import { clickButton, clickRadio, fillInput, saveEntry } from '../support/preview-actions';
 import { test } from '../support/preview-test';
 
 test('a new user subscribes, logs a reaction, restarts, then edits and deletes it', async ({
   page,
 }) => {
+  await page.clock.setSystemTime(TEST_TIME);
   await page.goto('/');
   await clickButton(page, 'I understand');
   await clickButton(page, 'Add');
@@ -13,7 +15,7 @@ test('a new user subscribes, logs a reaction, restarts, then edits and deletes i
   await clickRadio(page, 'Severity 3, Moderate');
   await clickButton(page, 'Pollen');
   await clickButton(page, 'Itching');
-  await clickButton(page, 'Save');
+  await saveEntry(page);
   await clickButton(page, 'Back');
   await expect(page).toHaveURL('/');
 

@@ -1,13 +1,11 @@
 import { expect, type Page } from '@playwright/test';
-import { clickButton } from '../support/preview-actions';
 import {
   attachPhotos,
   drawRashJpeg,
   openRashEntry,
   readStoredPhotos,
-  reloadScreen,
-  saveEntry,
-} from '../support/preview-photos';
+} from '../support/photo-preview-actions';
+import { clickButton, reloadScreen, saveEntry } from '../support/preview-actions';
 import { test } from '../support/preview-test';
 
 const JPEG_START_LENGTH = 2;
@@ -91,7 +89,7 @@ test.describe('viewer gestures', () => {
     const jpeg = await drawRashJpeg(page, 400, 300);
     await attachPhotos(page, [jpeg, jpeg]);
     await clickButton(page, 'Photo 1 of 2');
-    await getViewedPhoto(page).waitFor();
+    await expect.poll(() => getViewedPhoto(page).boundingBox()).toMatchObject({ x: 0, width: 390 });
   });
 
   async function dragLeft(page: Page) {

@@ -3,13 +3,15 @@ import { PHOTO_CACHE_NAME } from '@dockleaf/dev/browserFileStore';
 import { generateSampleReactions } from '@dockleaf/dev/sampleReactions';
 import { readBackupV1 } from '../fixtures/backup-v1';
 import { buildBackupFile, readBackupJson } from '../support/backup-files';
-import { buildCustomField, buildReminder, TEST_TIME, TEST_TIME_ZONE } from '../support/fixtures';
-import { clickButton, openJournal, relaunchAt } from '../support/preview-actions';
 import {
   chooseBackupFile,
+  confirmRestore,
   openBackupScreen,
   openRestoreScreen,
-} from '../support/preview-backup-actions';
+} from '../support/backup-preview-actions';
+import { buildCustomField, buildReminder, TEST_TIME, TEST_TIME_ZONE } from '../support/fixtures';
+import { clickButton, openJournal, relaunchAt } from '../support/preview-actions';
+import { dropZeroDelayTimers } from '../support/preview-faults';
 import { test } from '../support/preview-test';
 
 const reactions = generateSampleReactions({
@@ -18,19 +20,11 @@ const reactions = generateSampleReactions({
   timeZone: TEST_TIME_ZONE,
 });
 
-/** An operation waits for a timer of 0 ms after each progress report. Dropping it stops the meter. */
-async function freezeProgress(page: Page, startOperation: () => Promise<void>) {
-  const originalTimers = await page.evaluateHandle(() => {
-    const { setTimeout } = window;
-    Object.assign(window, {
-      setTimeout: (handler: TimerHandler, delayMs?: number) =>
-        delayMs === 0 ? 0 : setTimeout(handler, delayMs),
-    });
-    return { setTimeout };
-  });
+async function suspendOperation(page: Page, startOperation: () => Promise<void>) {
+  const restoreTimers = await dropZeroDelayTimers(page);
   await startOperation();
   await page.getByText(/^[1-9]\d*%$/).waitFor();
-  await originalTimers.evaluate((timers) => void Object.assign(window, timers));
+  await restoreTimers();
 }
 
 async function previewBackupV1(page: Page) {
@@ -38,11 +32,6 @@ async function previewBackupV1(page: Page) {
   await openRestoreScreen(page);
   await chooseBackupFile(page, readBackupV1());
   await page.getByText('What will change').waitFor();
-}
-
-async function restoreFile(page: Page) {
-  await clickButton(page, 'Restore');
-  await page.getByText('Backup restored').waitFor();
 }
 
 test('Backup', async ({ page, captureScreen }) => {
@@ -65,7 +54,7 @@ test('Backup', async ({ page, captureScreen }) => {
 test('Backup progress', async ({ page, captureScreen }) => {
   await openJournal(page, { reactionCount: 800 });
   await openBackupScreen(page);
-  await freezeProgress(page, () => clickButton(page, 'Create backup'));
+  await suspendOperation(page, () => clickButton(page, 'Create backup'));
   await captureScreen('backup-progress', { fullHeight: true });
 });
 
@@ -82,7 +71,7 @@ test('Backup error', async ({ page, captureScreen }) => {
 
 test('Backup with missing photos', async ({ page, captureScreen }) => {
   await previewBackupV1(page);
-  await restoreFile(page);
+  await confirmRestore(page);
   await page.evaluate((cacheName) => caches.delete(cacheName), PHOTO_CACHE_NAME);
   await relaunchAt(page, '/settings/backup');
   await clickButton(page, 'Create backup');
@@ -111,7 +100,7 @@ test('Restore', async ({ page, captureScreen }) => {
   await page.getByText('What will change').waitFor();
   await captureScreen('restore-preview');
 
-  await restoreFile(page);
+  await confirmRestore(page);
   await captureScreen('restore-done');
 
   await clickButton(page, 'Back');
@@ -132,7 +121,7 @@ test('Restore with conflicts', async ({ page, captureScreen }) => {
     page,
     buildBackupFile({ ...readBackupJson(readBackupV1()), reactions: reactions.slice(0, 20) }),
   );
-  await restoreFile(page);
+  await confirmRestore(page);
   await clickButton(page, 'Back');
   await clickButton(page, /^Restore from a backup/);
 
@@ -150,20 +139,20 @@ test('Restore with conflicts', async ({ page, captureScreen }) => {
   await page.getByText('What will change').waitFor();
   await captureScreen('restore-preview-conflicts', { fullHeight: true });
 
-  await restoreFile(page);
+  await confirmRestore(page);
   await captureScreen('restore-done-conflicts', { fullHeight: true });
 });
 
 test('Restore progress while checking', async ({ page, captureScreen }) => {
   await openJournal(page);
   await openRestoreScreen(page);
-  await freezeProgress(page, () => chooseBackupFile(page, readBackupV1()));
+  await suspendOperation(page, () => chooseBackupFile(page, readBackupV1()));
   await captureScreen('restore-checking');
 });
 
 test('Restore progress while writing', async ({ page, captureScreen }) => {
   await previewBackupV1(page);
-  await freezeProgress(page, () => clickButton(page, 'Restore'));
+  await suspendOperation(page, () => clickButton(page, 'Restore'));
   await captureScreen('restore-progress');
 });
 

@@ -5,6 +5,8 @@ import {
   fillInput,
   openJournal,
   relaunchAt,
+  reloadScreen,
+  saveEntry,
 } from '../support/preview-actions';
 import { test } from '../support/preview-test';
 
@@ -17,10 +19,11 @@ async function openCustomFields(page: Page, billingState: 'active' | 'free' = 'a
   await clickButton(page, 'Custom Fields');
 }
 
+/** The reload clears the snackbar and the press throttle, which both run on timers. */
 async function addSuggestion(page: Page, name: string) {
-  await relaunchAt(page, '/settings/custom-fields');
   await clickButton(page, new RegExp(`^Add ${name}`));
-  await clickButton(page, 'Dismiss');
+  await page.getByRole('button', { name: new RegExp(`^${name}`) }).waitFor();
+  await reloadScreen(page);
 }
 
 test('the list of a free user', async ({ page, captureScreen }) => {
@@ -61,11 +64,11 @@ test('adding, editing and archiving a field', async ({ page, captureScreen }) =>
   await captureScreen('custom-field-archive-dialog');
 
   await clickButton(page, 'Archive');
-  await clickButton(page, 'Dismiss');
+  await page.getByRole('button', { name: /^Restore Where/ }).waitFor();
   await captureScreen('custom-fields-archived');
 
   await clickButton(page, /^Restore Where/);
-  await clickButton(page, 'Dismiss');
+  await page.getByRole('button', { name: /^Where on the body/ }).waitFor();
   await relaunchAt(page, '/reaction/new');
   await clickButton(page, `${LONG_NAME}: ${LONG_CHOICE}`);
   await captureScreen('custom-values-long-text');
@@ -95,7 +98,6 @@ test('one field of each type', async ({ page, captureScreen }) => {
   await clickButton(page, 'Dizzy or faint: No');
   await captureScreen('custom-values-editor');
 
-  await clickButton(page, 'Save');
-  await page.getByText('Log again').waitFor();
+  await saveEntry(page);
   await captureScreen('custom-values-detail', { fullHeight: true });
 });

@@ -1,10 +1,16 @@
+import { DAY_MS } from '@dockleaf/core/time/timestamp';
+import { TEST_TIME } from '../support/fixtures';
 import {
   clickButton,
+  clickControl,
   clickRadio,
   fillInput,
   openJournal,
   relaunchAt,
+  reloadScreen,
+  saveEntry,
 } from '../support/preview-actions';
+import { injectDatabaseFault } from '../support/preview-faults';
 import { test } from '../support/preview-test';
 
 const LONG_WORD = 'Supercalifragilistic'.repeat(5);
@@ -36,8 +42,7 @@ test('a full entry', async ({ page, captureScreen }) => {
   await clickButton(page, 'Stress: 4');
   await captureScreen('editor-filled', { fullHeight: true });
 
-  await clickButton(page, 'Save');
-  await page.getByText('Log again').waitFor();
+  await saveEntry(page);
   await captureScreen('detail', { fullHeight: true });
 
   await clickButton(page, 'Delete');
@@ -51,8 +56,7 @@ test('long text and an ongoing reaction', async ({ page, captureScreen }) => {
   await fillInput(page, 'Location', LONG_WORD);
   await fillInput(page, 'Notes (optional)', `${LONG_WORD} and a sentence. `.repeat(3));
   await page.getByRole('switch', { name: 'Ongoing' }).click();
-  await clickButton(page, 'Save');
-  await page.getByText('Log again').waitFor();
+  await saveEntry(page);
   await captureScreen('detail-ongoing-long-text', { fullHeight: true });
 
   await clickButton(page, 'Back');
@@ -70,6 +74,27 @@ test('validation errors, discarding and a draft', async ({ page, captureScreen }
   await relaunchAt(page, '/');
   await page.getByText('You have an unsaved entry').waitFor();
   await captureScreen('journal-draft');
+});
+
+test('a failed save', async ({ page, captureScreen }) => {
+  await clickRadio(page, /^Severity 2/);
+  await clickButton(page, 'Rash');
+  await injectDatabaseFault(page, 'reject');
+  await clickButton(page, 'Save');
+  await page.getByText(/wasn’t saved/).waitFor();
+  await captureScreen('editor-save-error');
+});
+
+test('ending a reaction after more than 7 days', async ({ page, captureScreen }) => {
+  await clickRadio(page, /^Severity 2/);
+  await clickButton(page, 'Rash');
+  await clickControl(page.getByRole('switch', { name: 'Ongoing' }));
+  await saveEntry(page);
+  await page.clock.setSystemTime(TEST_TIME + 8 * DAY_MS);
+  await reloadScreen(page);
+  await clickButton(page, 'Mark as ended');
+  await page.getByText('How long did it last?').waitFor();
+  await captureScreen('detail-duration-dialog');
 });
 
 test('pickers', async ({ page, captureScreen }) => {

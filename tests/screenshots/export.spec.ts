@@ -1,15 +1,27 @@
-import { openExport, selectCustomRange } from '../support/export-preview-actions';
+import { MAX_REPORT_PHOTO_COUNT } from '@dockleaf/core/export/export-scope';
+import { buildBackupFile, generatePhotoName } from '../support/backup-files';
+import {
+  chooseBackupFile,
+  confirmRestore,
+  openRestoreScreen,
+} from '../support/backup-preview-actions';
+import { buildReactions } from '../support/export-fixtures';
+import { openSampleExport } from '../support/export-preview-actions';
+import { drawRashJpeg } from '../support/photo-preview-actions';
 import {
   clickButton,
+  clickControl,
   clickRadio,
   fillInput,
   openJournal,
   relaunchAt,
+  selectPickerDates,
 } from '../support/preview-actions';
+import { dropZeroDelayTimers } from '../support/preview-faults';
 import { test } from '../support/preview-test';
 
 test('options, a finished PDF and a message that is too long', async ({ page, captureScreen }) => {
-  await openExport(page, 90);
+  await openSampleExport(page, 90);
   await captureScreen('export', { fullHeight: true });
 
   await clickButton(page, 'Generate');
@@ -21,8 +33,9 @@ test('options, a finished PDF and a message that is too long', async ({ page, ca
 });
 
 test('a custom range and a long name', async ({ page, captureScreen }) => {
-  await openExport(page, 90);
-  await selectCustomRange(page);
+  await openSampleExport(page, 90);
+  await clickRadio(page, 'Custom');
+  await selectPickerDates(page, ['2027-05-01', '2027-05-11']);
   await clickRadio(page, /^CSV/);
   await fillInput(page, /^Name on report/, 'Wolfeschlegelsteinhausen'.repeat(5));
   await captureScreen('export-name-error', { fullHeight: true });
@@ -34,24 +47,17 @@ test('a custom range and a long name', async ({ page, captureScreen }) => {
 });
 
 test('progress', async ({ page, captureScreen }) => {
-  await openExport(page, 90);
-  const originalSetTimeout = await page.evaluateHandle(() => window.setTimeout);
-  // Rendering waits for a timer of 0 ms after a time slice. Dropping it pauses the export.
-  await page.evaluate(() => {
-    window.setTimeout = new Proxy(window.setTimeout, {
-      apply: (target, _receiver, values) =>
-        values[1] !== 0 ? Reflect.apply(target, window, values) : 0,
-    });
-  });
+  await openSampleExport(page, 90);
+  const restoreTimers = await dropZeroDelayTimers(page);
 
   await clickButton(page, 'Generate');
   await page.getByRole('progressbar', { name: 'Writing the report' }).waitFor();
-  await originalSetTimeout.evaluate((setTimeout) => void Object.assign(window, { setTimeout }));
+  await restoreTimers();
   await captureScreen('export-progress');
 });
 
 test('a failure', async ({ page, captureScreen }) => {
-  await openExport(page, 18);
+  await openSampleExport(page, 18);
   // The preview's file store encodes text before it writes a file.
   await page.evaluate(() => {
     const { encode } = TextEncoder.prototype;
@@ -66,8 +72,25 @@ test('a failure', async ({ page, captureScreen }) => {
   await captureScreen('export-error');
 });
 
+test('too many photos', async ({ page, captureScreen }) => {
+  const reactions = buildReactions(MAX_REPORT_PHOTO_COUNT + 1, () => ({
+    photoFileNames: [generatePhotoName()],
+  }));
+  await openJournal(page);
+  const jpeg = await drawRashJpeg(page, 40, 30);
+  const photoEntries = reactions.map(({ photoFileNames }) => [`photos/${photoFileNames[0]}`, jpeg]);
+  await openRestoreScreen(page);
+  await chooseBackupFile(page, buildBackupFile({ reactions }, Object.fromEntries(photoEntries)));
+  await confirmRestore(page);
+
+  await relaunchAt(page, '/export');
+  await clickControl(page.getByRole('switch', { name: 'Include photos' }));
+  await page.getByText(/^Too many photos/).waitFor();
+  await captureScreen('export-photo-limit', { fullHeight: true });
+});
+
 test('an empty range', async ({ page, captureScreen }) => {
-  await openExport(page, 0);
+  await openSampleExport(page, 0);
   await captureScreen('export-empty');
 });
 

@@ -13,9 +13,11 @@ test('first run and Paywall', async ({ page, captureScreen }) => {
   await captureScreen('paywall');
 
   await clickButton(page, 'Subscribe');
+  await page.getByText('Purchase pending').waitFor();
   await captureScreen('paywall-pending');
 
   await clickButton(page, 'Restore');
+  await page.getByText('No active subscription found').waitFor();
   await captureScreen('paywall-nothing-to-restore');
 
   await page.getByRole('link', { name: 'Terms of Use' }).click();

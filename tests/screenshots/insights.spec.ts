@@ -1,12 +1,15 @@
 import type { Page } from '@playwright/test';
-import { clickButton, clickRadio, fillInput, openJournal } from '../support/preview-actions';
+import {
+  clickButton,
+  clickRadio,
+  clickTab,
+  fillInput,
+  openJournal,
+  saveEntry,
+} from '../support/preview-actions';
 import { test } from '../support/preview-test';
 
 const LONG_NAME = 'Methylisothiazolinone'.repeat(4);
-
-async function openInsightsTab(page: Page) {
-  await page.getByRole('tab', { name: 'Insights' }).click();
-}
 
 async function selectPeriod(page: Page, name: string, firstMonth: string) {
   await clickRadio(page, name);
@@ -22,14 +25,13 @@ async function logSevereReaction(page: Page) {
   await fillInput(page, 'Minutes', '10079');
   await clickButton(page, 'Medication taken');
   await fillInput(page, /^Medication name/, LONG_NAME);
-  await clickButton(page, 'Save');
-  await page.getByText('Log again').waitFor();
+  await saveEntry(page);
   await clickButton(page, 'Back');
 }
 
 test('Insights for a typical year', async ({ page, captureScreen }) => {
   await openJournal(page, { reactionCount: 110 });
-  await openInsightsTab(page);
+  await clickTab(page, 'Insights');
   await selectPeriod(page, '90 days', 'February 2027');
   await captureScreen('insights');
 
@@ -40,7 +42,7 @@ test('Insights for a typical year', async ({ page, captureScreen }) => {
 
 test('Insights for 3 reactions', async ({ page, captureScreen }) => {
   await openJournal(page, { reactionCount: 3 });
-  await openInsightsTab(page);
+  await clickTab(page, 'Insights');
   await page.getByText('Not enough entries yet').waitFor();
   await captureScreen('insights-not-enough-entries', { fullHeight: true });
 
@@ -50,7 +52,7 @@ test('Insights for 3 reactions', async ({ page, captureScreen }) => {
 
 test('Insights with long names and the highest values', async ({ page, captureScreen }) => {
   await openJournal(page);
-  await openInsightsTab(page);
+  await clickTab(page, 'Insights');
   for (let index = 0; index < 3; index += 1) await logSevereReaction(page);
   await selectPeriod(page, '30 days', 'April 2027');
   await captureScreen('insights-severe');
@@ -61,20 +63,7 @@ test('Insights with long names and the highest values', async ({ page, captureSc
 
 test('locked Insights', async ({ page, captureScreen }) => {
   await openJournal(page, { billingState: 'free' });
-  await openInsightsTab(page);
+  await clickTab(page, 'Insights');
   await page.getByText('See your patterns').waitFor();
   await captureScreen('insights-locked', { fullHeight: true });
-});
-
-// In the preview, expo-sqlite sends each statement to a worker.
-test('Insights after a failed load', async ({ page, captureScreen }) => {
-  await openJournal(page);
-  await page.evaluate(() => {
-    Worker.prototype.postMessage = () => {
-      throw new Error('Injected failure of Worker.postMessage');
-    };
-  });
-  await openInsightsTab(page);
-  await page.getByRole('button', { name: 'Retry' }).waitFor();
-  await captureScreen('insights-error');
 });

@@ -1,4 +1,4 @@
-import { clickButton, openJournal } from '../support/preview-actions';
+import { clickButton, clickMenuItem, openJournal } from '../support/preview-actions';
 import { test } from '../support/preview-test';
 
 test.beforeEach(({ page }) => openJournal(page, { reactionCount: 160 }));
@@ -14,7 +14,7 @@ test('Journal filters', async ({ page, captureScreen }) => {
   await clickButton(page, /^Dates filter/);
   await captureScreen('journal-date-menu');
 
-  await page.getByRole('menuitem', { name: 'Custom range…' }).click();
+  await clickMenuItem(page, 'Custom range…');
   await captureScreen('journal-range-picker');
 });
 

@@ -1,14 +1,12 @@
 import type { Page } from '@playwright/test';
 import { PHOTO_CACHE_NAME } from '@dockleaf/dev/browserFileStore';
-import { clickButton } from '../support/preview-actions';
 import {
   attachPhotos,
   drawRashJpeg,
   openPhotoLibrary,
   openRashEntry,
-  reloadScreen,
-  saveEntry,
-} from '../support/preview-photos';
+} from '../support/photo-preview-actions';
+import { clickButton, reloadScreen, saveEntry } from '../support/preview-actions';
 import { test } from '../support/preview-test';
 
 async function attachFourPhotos(page: Page) {

@@ -1,7 +1,8 @@
 import { devices } from '@playwright/test';
 import { MAX_REMINDER_COUNT } from '@dockleaf/core/reminder/reminder';
 import { WEEKDAY_NAMES } from '@dockleaf/core/time/weekday';
-import { clickButton, fillInput, relaunchAt } from '../support/preview-actions';
+import { clickButton, fillInput, openJournal, relaunchAt } from '../support/preview-actions';
+import { injectDatabaseFault } from '../support/preview-faults';
 import { test } from '../support/preview-test';
 import {
   addDailyReminder,
@@ -46,6 +47,7 @@ test('adding, editing and receiving reminders', async ({ page, captureScreen }) 
 test('permission denied', async ({ page, captureScreen }) => {
   await openReminders(page, { notificationPermission: 'denied' });
   await addDailyReminder(page, 'Evening check-in');
+  await page.getByText('Notifications are turned off').waitFor();
   await captureScreen('reminders-permission-denied');
 });
 
@@ -56,7 +58,30 @@ test('form errors', async ({ page, captureScreen }) => {
   await fillInput(page, 'Label (optional)', `${LONGEST_LABEL}!`);
   await clickButton(page, 'Save');
   await captureScreen('reminder-errors', { fullHeight: true });
+});
 
+test('a failed save', async ({ page, captureScreen }) => {
+  await openReminders(page);
+  await clickButton(page, 'Add reminder');
+  await fillInput(page, 'Label (optional)', 'Evening check-in');
+  await injectDatabaseFault(page, 'reject');
+  await clickButton(page, 'Save');
+  await page.getByText(/^This reminder wasn’t saved/).waitFor();
+  await captureScreen('reminder-save-error');
+});
+
+test('failed scheduling', async ({ page, captureScreen }) => {
+  await openReminders(page, { notificationPermission: 'granted' });
+  await clickButton(page, 'Add reminder');
+  // The preview's scheduler writes each notification to local storage.
+  await page.evaluate(() => Reflect.deleteProperty(Storage.prototype, 'setItem'));
+  await saveReminderForm(page, 'Evening check-in');
+  await page.getByText('Notifications weren’t updated').waitFor();
+  await captureScreen('reminders-schedule-error');
+});
+
+test('an unknown ID', async ({ page, captureScreen }) => {
+  await openJournal(page);
   await relaunchAt(page, '/settings/reminders/unknown');
   await page.getByText('This reminder no longer exists').waitFor();
   await captureScreen('reminder-not-found');
@@ -73,7 +98,7 @@ test('the limit and long text', async ({ page, captureScreen }) => {
 test('a lapsed subscriber', async ({ page, captureScreen }) => {
   await openReminders(page);
   await addDailyReminder(page, 'Evening check-in');
-  await page.goto('/settings/reminders?devMenu=hidden&billingState=lapsed');
+  await relaunchAt(page, '/settings/reminders', { billingState: 'lapsed' });
   await page.getByText(/^Your reminders keep running/).waitFor();
   await captureScreen('reminders-lapsed');
 

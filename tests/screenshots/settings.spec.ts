@@ -1,5 +1,12 @@
 import type { Page } from '@playwright/test';
-import { clickButton, clickControl, fillInput, openJournal } from '../support/preview-actions';
+import {
+  clickButton,
+  clickControl,
+  fillInput,
+  openJournal,
+  relaunchAt,
+} from '../support/preview-actions';
+import { injectDatabaseFault } from '../support/preview-faults';
 import { test } from '../support/preview-test';
 
 /** Keeps a `mailto:` URL in the page. In a browser, expo-linking parses it and navigates to it. */
@@ -29,14 +36,15 @@ for (const billingState of ['active', 'free', 'lapsed', 'unreachable'] as const)
   });
 }
 
-test('an offline subscriber, and the disclaimer', async ({ page, captureScreen }) => {
+test('an offline subscriber', async ({ page, captureScreen }) => {
   await openJournal(page);
-  await page.goto('/settings?devMenu=hidden&billingState=unreachable');
+  await relaunchAt(page, '/settings', { billingState: 'unreachable' });
   await clickButton(page, 'Manage');
   await captureScreen('settings-active-offline');
+});
 
-  await clickButton(page, 'Dismiss');
-  await clickButton(page, 'Disclaimer');
+test('Disclaimer', async ({ page, captureScreen }) => {
+  await openSettingsRow(page, 'Disclaimer');
   await captureScreen('settings-disclaimer');
 });
 
@@ -52,10 +60,12 @@ test('Support Report', async ({ page, captureScreen }) => {
   await clickControl(page.getByRole('switch', { name: 'Attach diagnostics' }));
   await stubMailComposer(page, false);
   await clickButton(page, 'Send');
+  await page.getByText(/^No mail app opened/).waitFor();
   await captureScreen('support-no-mail-app');
 
   await stubMailComposer(page, true);
   await clickButton(page, 'Send');
+  await page.getByText('Finish in your mail app').waitFor();
   await captureScreen('support-composer-opened');
 });
 
@@ -76,20 +86,11 @@ test('Delete all local data', async ({ page, captureScreen }) => {
   await page.getByText('No reactions logged yet').waitFor();
 });
 
-test('database failures', async ({ page, captureScreen }) => {
+test('a failed deletion', async ({ page, captureScreen }) => {
   await openSettingsRow(page, 'Delete all local data');
   await fillInput(page, 'Type DELETE to confirm', 'DELETE');
-  // In a browser, expo-sqlite posts each statement to a worker.
-  await page.evaluate(() => {
-    Worker.prototype.postMessage = () => {
-      throw new Error('Injected failure of Worker.postMessage');
-    };
-  });
+  await injectDatabaseFault(page, 'reject');
   await clickButton(page, 'Delete everything');
+  await page.getByText(/^Nothing was deleted/).waitFor();
   await captureScreen('delete-data-error');
-
-  await clickButton(page, 'Back');
-  await clickButton(page, 'Custom Fields');
-  await page.getByRole('button', { name: 'Retry' }).waitFor();
-  await captureScreen('custom-fields-load-error');
 });

@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { test as baseTest, expect, type Page } from '@playwright/test';
-import { listAccessibilityViolations } from './accessibility-audit';
-import { applyTextScale, fitViewportToContent } from './screen-layout';
+import { listAccessibilityViolations } from './preview-accessibility';
+import { applyTextScale, fitViewportToContent } from './preview-layout';
 
 const SCREENSHOT_DIRECTORY = path.join(__dirname, '../../screenshots');
 const ANIMATION_SETTLE_MS = 300;
@@ -12,9 +12,16 @@ export interface PreviewOptions {
   textScale: number;
 }
 
+interface CaptureOptions {
+  /** Includes the content that is scrolled out of view. */
+  fullHeight?: boolean;
+  /** Waits for a loading placeholder to appear, instead of for it to disappear. */
+  isLoading?: boolean;
+}
+
 interface PreviewFixtures {
-  /** Captures the current state in light and dark. `fullHeight` includes scrolled-out content. */
-  captureScreen: (name: string, options?: { fullHeight?: boolean }) => Promise<void>;
+  /** Captures the current state in light and dark. */
+  captureScreen: (name: string, options?: CaptureOptions) => Promise<void>;
 }
 
 /** Every test also fails on a console error, and on a request outside the preview's origin. */
@@ -29,10 +36,12 @@ export const test = baseTest.extend<PreviewOptions & PreviewFixtures>({
   },
 
   async captureScreen({ page, viewport, captureMode, textScale }, provideFixture, { project }) {
-    await provideFixture(async (name, { fullHeight } = {}) => {
+    await provideFixture(async (name, { fullHeight = false, isLoading = false } = {}) => {
       await page.mouse.move(0, 0);
       await page.waitForTimeout(ANIMATION_SETTLE_MS);
-      await expect(page.getByRole('progressbar', { name: 'Loading' }).first()).not.toBeInViewport();
+      const placeholder = page.getByRole('progressbar', { name: 'Loading' }).first();
+      if (isLoading) await expect(placeholder).toBeVisible();
+      else await expect(placeholder).not.toBeInViewport();
       if (captureMode === 'audit') {
         expect.soft(await listAccessibilityViolations(page), name).toEqual([]);
         return;

@@ -1,8 +1,15 @@
 import { expect, type Page } from '@playwright/test';
 import { parseLocalTime, TEST_DATE } from './fixtures';
-import { clickButton, clickControl, fillInput, openJournal, relaunchAt } from './preview-actions';
+import {
+  clickButton,
+  clickControl,
+  fillInput,
+  openJournal,
+  relaunchAt,
+  type PreviewParameters,
+} from './preview-actions';
 
-export async function openReminders(page: Page, parameters?: Parameters<typeof openJournal>[1]) {
+export async function openReminders(page: Page, parameters?: PreviewParameters) {
   await openJournal(page, parameters);
   await relaunchAt(page, '/settings/reminders');
 }

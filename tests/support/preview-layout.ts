@@ -60,3 +60,19 @@ export async function fitViewportToContent(page: Page) {
     height: Math.min(height + overflowHeight, MAX_VIEWPORT_HEIGHT),
   });
 }
+
+/** Returns each displayed text that overflows its own box or the width of the viewport. */
+export function listClippedTexts(page: Page) {
+  const texts = page.locator('[dir=auto]').filter({ visible: true });
+  return texts.evaluateAll((elements) => {
+    function isClipped(element: Element) {
+      const { left, right } = element.getBoundingClientRect();
+      const hasHiddenLines =
+        getComputedStyle(element).overflowY !== 'visible' &&
+        element.scrollHeight > element.clientHeight;
+      const isTooWide = element.scrollWidth > element.clientWidth;
+      return left < 0 || right > window.innerWidth || isTooWide || hasHiddenLines;
+    }
+    return elements.filter(isClipped).map((element) => element.textContent);
+  });
+}

@@ -24,3 +24,8 @@ export async function chooseBackupFile(page: Page, content: Uint8Array) {
     buffer: Buffer.from(content),
   });
 }
+
+export async function confirmRestore(page: Page) {
+  await clickButton(page, 'Restore');
+  await page.getByText('Backup restored').waitFor();
+}

@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { PHOTO_CACHE_NAME } from '@dockleaf/dev/browserFileStore';
-import { clickButton, clickRadio, openJournal, relaunchAt } from './preview-actions';
+import { clickButton, clickRadio, openJournal } from './preview-actions';
 
 /** The web build of the image manipulator resizes in JavaScript. */
 const IMPORT_TIMEOUT_MS = 120_000;
@@ -43,10 +43,15 @@ export async function drawRashJpeg(page: Page, width: number, height: number, sk
   return Buffer.from(dataUrl.split(',')[1]!, 'base64');
 }
 
+function getImportIndicator(page: Page) {
+  return page.getByRole('progressbar', { name: 'Adding photos' });
+}
+
 /** The import stays pending until files are set on the returned chooser. */
 export async function openPhotoLibrary(page: Page) {
   const fileChooser = page.waitForEvent('filechooser');
   await clickButton(page, 'Choose photos');
+  await getImportIndicator(page).waitFor();
   return fileChooser;
 }
 
@@ -55,19 +60,7 @@ export async function attachPhotos(page: Page, jpegs: Buffer[]) {
   await fileChooser.setFiles(
     jpegs.map((buffer, index) => ({ name: `${index}.jpg`, mimeType: 'image/jpeg', buffer })),
   );
-  await expect(page.getByRole('progressbar', { name: 'Adding photos' })).toBeHidden({
-    timeout: IMPORT_TIMEOUT_MS,
-  });
-}
-
-export async function saveEntry(page: Page) {
-  await clickButton(page, 'Save');
-  await page.getByText('Log again').waitFor();
-}
-
-/** Unlike `page.reload`, keeps the dev menu hidden. */
-export async function reloadScreen(page: Page) {
-  await relaunchAt(page, new URL(page.url()).pathname);
+  await expect(getImportIndicator(page)).toBeHidden({ timeout: IMPORT_TIMEOUT_MS });
 }
 
 /** Returns the content of each photo that the preview keeps across a reload. */
