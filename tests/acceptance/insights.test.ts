@@ -1,6 +1,7 @@
 import { describe, expect, it } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
-import { buildReactions, readChartMonths, renderInsights } from '../support/insights-actions';
+import { buildReactions } from '../support/export-fixtures';
+import { readChartMonths, renderInsights } from '../support/insights-user-actions';
 import { pressButton, pressControl } from '../support/user-actions';
 
 describe('Insights threshold', () => {

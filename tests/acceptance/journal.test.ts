@@ -5,7 +5,7 @@ import { DAY_MS } from '@dockleaf/core/time/timestamp';
 import { buildReaction, TEST_TIME } from '../support/fixtures';
 import { launchApp, renderApp } from '../support/render-app';
 import { createTestContext, readReactions } from '../support/test-services';
-import { pressButton, pressControl, resumeAppAfter } from '../support/user-actions';
+import { changeBillingState, pressButton, pressControl } from '../support/user-actions';
 
 const catReaction = buildReaction({ severity: 1, triggers: [{ kind: 'dander', detail: 'Cat' }] });
 const kiwiReaction = buildReaction({ severity: 1, triggers: [{ kind: 'food', detail: 'Kiwi' }] });
@@ -16,7 +16,15 @@ describe('first run', () => {
   it('shows the disclaimer', async () => {
     await renderApp(freshInstall);
 
-    expect(screen.getByText(/is not a medical device/)).toBeOnTheScreen();
+    const disclaimer =
+      'Dockleaf is not a medical device and does not replace professional medical advice.';
+    expect(screen.getByText(disclaimer, { exact: false })).toBeOnTheScreen();
+  });
+
+  it('points to emergency help', async () => {
+    await renderApp(freshInstall);
+
+    expect(screen.getByText(/emergency number/)).toBeOnTheScreen();
   });
 
   it('shows the empty Journal after the disclaimer is accepted', async () => {
@@ -71,8 +79,7 @@ describe('empty save blocked', () => {
 describe('lapsed subscription is read-only', () => {
   async function renderAfterLapse() {
     const services = await renderApp({ reactions: [catReaction, kiwiReaction] });
-    services.billing.setState('lapsed');
-    await resumeAppAfter(services, 0);
+    await changeBillingState(services, 'lapsed');
   }
 
   it('keeps the entries visible', async () => {

@@ -35,11 +35,18 @@ describe('reminder fires', () => {
     expect(listDisplayedTitles(services)).toEqual([]);
   });
 
-  it('shows the notification after two minutes, and a tap opens the Editor', async () => {
+  it('shows the notification after two minutes', async () => {
     const services = await createReminderTwoMinutesAhead();
 
     fireNotificationsAfter(services, 2 * MINUTE_MS);
+
     expect(listDisplayedTitles(services)).toEqual(['Morning check']);
+  });
+
+  it('opens the Editor when the notification is tapped', async () => {
+    const services = await createReminderTwoMinutesAhead();
+    fireNotificationsAfter(services, 2 * MINUTE_MS);
+
     await runExternalEvent(() => services.notifications.tapNotification());
 
     expect(screen.getByRole('radio', { name: 'Severity 3, Moderate' })).toBeOnTheScreen();

@@ -67,7 +67,7 @@ function listProperties(value: unknown): { parent: Record<string, unknown>; key:
 }
 
 /** Each file must be rejected with nothing changed, or be restored and pass `verifyJournal`. */
-async function restoreEach(
+async function restoreEachFile(
   files: fc.Arbitrary<Uint8Array>,
   verifyJournal: (context: TestContext) => Promise<void>,
 ) {
@@ -94,13 +94,13 @@ it('rejects damaged bytes, or restores exactly the original journal', async () =
   await restoreFile(reference, file);
   const expectedJournal = await readJournal(reference);
 
-  await restoreEach(damagedFileArbitrary, async (context) => {
+  await restoreEachFile(damagedFileArbitrary, async (context) => {
     expect(await readJournal(context)).toEqual(expectedJournal);
   });
 });
 
 it('rejects edited JSON, or restores a journal that the Editor and the next restore accept', async () => {
-  await restoreEach(editedFileArbitrary, async (context) => {
+  await restoreEachFile(editedFileArbitrary, async (context) => {
     const { customFields } = await readJournal(context);
     const formSchema = createReactionFormSchema({
       currentTime: Infinity,

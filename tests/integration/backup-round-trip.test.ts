@@ -98,7 +98,7 @@ const journalArbitrary = fieldsArbitrary.chain((customFields) =>
 );
 
 /** The content of each photo is its original name. */
-async function createPhone(journal: Parameters<typeof createTestContext>[0]) {
+async function createPopulatedContext(journal: Parameters<typeof createTestContext>[0]) {
   const context = await createTestContext(journal);
   for (const { photoFileNames } of journal?.reactions ?? []) {
     for (const fileName of photoFileNames) await writeNamedPhoto(context, fileName, fileName);
@@ -116,7 +116,7 @@ describe('any journal', () => {
   it('is equal after a restore into an empty database', async () => {
     await fc.assert(
       fc.asyncProperty(journalArbitrary, async (journal) =>
-        expectRoundTrip(await createPhone(journal)),
+        expectRoundTrip(await createPopulatedContext(journal)),
       ),
     );
   });
@@ -125,8 +125,8 @@ describe('any journal', () => {
     const targetArbitrary = fc.option(journalArbitrary, { nil: undefined });
     await fc.assert(
       fc.asyncProperty(journalArbitrary, targetArbitrary, async (sourceJournal, targetJournal) => {
-        const file = await createBackupBytes(await createPhone(sourceJournal));
-        const target = await createPhone(targetJournal);
+        const file = await createBackupBytes(await createPopulatedContext(sourceJournal));
+        const target = await createPopulatedContext(targetJournal);
         await restoreFile(target, file);
         const storageBefore = await readStorage(target);
 
@@ -146,13 +146,13 @@ it('restores a journal of several batches', async () => {
     timeZone: TEST_TIME_ZONE,
   });
 
-  await expectRoundTrip(await createPhone({ reactions }));
+  await expectRoundTrip(await createPopulatedContext({ reactions }));
 });
 
 describe('a photo of several chunks that contains ZIP signatures', () => {
-  async function createPhoneWithPhoto() {
+  async function createContextWithPhoto() {
     const fileName = generatePhotoName();
-    const context = await createPhone({
+    const context = await createPopulatedContext({
       reactions: [buildReaction({ photoFileNames: [fileName] })],
     });
     const signatures = Buffer.from('PK\x03\x04 PK\x07\x08 PK\x01\x02 PK\x05\x06');
@@ -161,10 +161,10 @@ describe('a photo of several chunks that contains ZIP signatures', () => {
   }
 
   it('is restored intact', async () => {
-    await expectRoundTrip(await createPhoneWithPhoto());
+    await expectRoundTrip(await createContextWithPhoto());
   });
 
   it('is restored intact after another program compressed it', async () => {
-    await expectRoundTrip(await createPhoneWithPhoto(), (file) => zipSync(unzipSync(file)));
+    await expectRoundTrip(await createContextWithPhoto(), (file) => zipSync(unzipSync(file)));
   });
 });

@@ -98,7 +98,7 @@ describe('a new field', () => {
     ['on the phone', true, false],
     ['in the backup', false, true],
   ])(
-    'is added under its own name when the namesake is archived %s',
+    'is added under its own name when the field of the same name is archived %s',
     async (_side, isStoredArchived, archived) => {
       const { customFields } = await restoreFields(
         [{ ...meal, archived: isStoredArchived }],

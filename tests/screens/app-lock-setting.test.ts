@@ -1,6 +1,6 @@
 import { describe, expect, it, jest } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
-import { answerPrompt, renderUnlockedApp } from '../support/app-lock-actions';
+import { answerPrompt, renderUnlockedApp } from '../support/app-lock-user-actions';
 import { launchApp, renderApp } from '../support/render-app';
 import { pressControl } from '../support/user-actions';
 

@@ -4,7 +4,7 @@ import { BackHandler, Keyboard, Modal, Platform } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 import { RETRY_DELAY_MS } from '@/services/app-lock-controller';
 import { MINUTE_MS } from '@dockleaf/core/time/timestamp';
-import { answerPrompt, renderLockedApp, renderUnlockedApp } from '../support/app-lock-actions';
+import { answerPrompt, renderLockedApp, renderUnlockedApp } from '../support/app-lock-user-actions';
 import { buildReaction } from '../support/fixtures';
 import {
   advanceTimers,

@@ -79,17 +79,6 @@ describe('Create backup', () => {
     expect(screen.getByRole('button', { name: 'Backup, No backup yet' })).toBeOnTheScreen();
   });
 
-  it('reports a share sheet that fails, and shares again on request', async () => {
-    const { shareSheet } = await renderBackupScreen();
-    jest.spyOn(shareSheet, 'shareFile').mockRejectedValueOnce(new Error('Unavailable'));
-    await pressButton('Create backup');
-    expect(screen.getByText(/share sheet didn’t open/)).toBeOnTheScreen();
-
-    await pressButton('No, share it again');
-
-    expect(shareSheet.sharedFiles).toHaveLength(1);
-  });
-
   it('can be confirmed when the share sheet never answers', async () => {
     const { shareSheet } = await renderBackupScreen();
     jest.spyOn(shareSheet, 'shareFile').mockReturnValue(new Promise(() => {}));
@@ -141,6 +130,29 @@ describe('Create backup', () => {
       expect(screen.getByText('Backup cancelled.')).toBeOnTheScreen();
     },
   );
+});
+
+describe('a share sheet that fails', () => {
+  async function failShareOnce() {
+    const { shareSheet } = await renderBackupScreen();
+    jest.spyOn(shareSheet, 'shareFile').mockRejectedValueOnce(new Error('Unavailable'));
+    await pressButton('Create backup');
+    return shareSheet;
+  }
+
+  it('is reported', async () => {
+    await failShareOnce();
+
+    expect(screen.getByText(/share sheet didn’t open/)).toBeOnTheScreen();
+  });
+
+  it('opens again on request', async () => {
+    const shareSheet = await failShareOnce();
+
+    await pressButton('No, share it again');
+
+    expect(shareSheet.sharedFiles).toHaveLength(1);
+  });
 });
 
 describe('the prompt in the Journal', () => {

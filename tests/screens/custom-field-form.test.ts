@@ -4,11 +4,11 @@ import { buildCustomField } from '../support/fixtures';
 import { renderApp } from '../support/render-app';
 import { injectStatementFailure } from '../support/test-connection';
 import {
+  changeBillingState,
   enterText,
   pressButton,
   pressButtonTwice,
   pressControl,
-  resumeAppAfter,
 } from '../support/user-actions';
 
 const LIST_URL = '/settings/custom-fields';
@@ -83,8 +83,7 @@ describe('a new field', () => {
 
   it('is saved after a lapse and a purchase', async () => {
     const services = await openNewField('Meal');
-    services.billing.setState('lapsed');
-    await resumeAppAfter(services, 0);
+    await changeBillingState(services, 'lapsed');
     await pressButton('Save');
 
     await pressButton('Subscribe');

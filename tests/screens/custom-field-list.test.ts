@@ -17,6 +17,22 @@ function renderList(options: TestOptions = {}) {
 }
 
 describe('a suggestion', () => {
+  it('is offered for each fact that allergists ask for', async () => {
+    await renderList();
+
+    const rows = screen.getAllByRole('button', { name: /^Add (?!field$)/ });
+    expect(rows.map(({ props }) => props.accessibilityLabel)).toEqual([
+      'Add Minutes from exposure to symptoms',
+      'Add Amount',
+      'Add Stomach symptoms',
+      'Add Dizzy or faint',
+      'Add Exercise beforehand',
+      'Add Alcohol beforehand',
+      'Add Emergency care',
+      'Add Did the relief help?',
+    ]);
+  });
+
   it('becomes a field with one press', async () => {
     await renderList();
 

@@ -16,6 +16,8 @@ import {
 
 const NOTES_LABEL = 'Notes (optional)';
 const URGENT_TITLE = 'Happening now? Seek urgent medical help.';
+const URGENT_MESSAGE =
+  'If you have prescribed epinephrine (adrenaline), use it. Call your local emergency number. This entry can wait.';
 
 function renderEditor() {
   return renderApp({ initialUrl: '/reaction/new' });
@@ -127,6 +129,7 @@ describe('urgent notice', () => {
     await pressControl(role, name);
 
     expect(screen.getByText(URGENT_TITLE)).toBeOnTheScreen();
+    expect(screen.getByText(URGENT_MESSAGE)).toBeOnTheScreen();
   });
 
   it('shows once, beneath the control that raised it first', async () => {

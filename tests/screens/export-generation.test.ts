@@ -2,11 +2,13 @@ import { describe, expect, it } from '@jest/globals';
 import { screen, userEvent } from '@testing-library/react-native';
 import { writeReactions } from '@/db/repositories/reaction-write-repository';
 import { PRINT_TIMEOUT_MS } from '@/services/export-service';
+import { MINUTE_MS } from '@dockleaf/core/time/timestamp';
 import { holdPrintJobs } from '../support/export-fixtures';
+import { queryShareButton, renderExport } from '../support/export-user-actions';
 import { buildReaction, TEST_TIME } from '../support/fixtures';
-import { queryShareButton, renderExport } from '../support/render-export';
 import {
   advanceTimers,
+  changeBillingState,
   enterText,
   pressButton,
   pressButtonTwice,
@@ -103,8 +105,7 @@ describe('generating', () => {
 
   it('continues after a purchase when the subscription lapsed on the screen', async () => {
     const services = await renderExport();
-    services.billing.setState('lapsed');
-    await resumeAppAfter(services, 0);
+    await changeBillingState(services, 'lapsed');
     await pressButton('Generate');
 
     await pressButton('Subscribe');
@@ -144,7 +145,7 @@ describe('a generated file', () => {
     const services = await renderExport();
     await pressButton('Generate');
 
-    await resumeAppAfter(services, 60_000);
+    await resumeAppAfter(services, MINUTE_MS);
 
     expect(queryShareButton()).toBeOnTheScreen();
   });

@@ -2,7 +2,7 @@ import { describe, expect, it } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { buildReactions } from '../support/export-fixtures';
-import { queryShareButton, renderExport } from '../support/render-export';
+import { queryShareButton, renderExport } from '../support/export-user-actions';
 import type { TestOptions } from '../support/test-services';
 import { pressButton, pressButtonTwice } from '../support/user-actions';
 

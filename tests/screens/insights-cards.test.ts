@@ -2,19 +2,18 @@ import { describe, expect, it } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { Text as SvgText } from 'react-native-svg';
 import { GERMAN_REGIONAL_SETTINGS } from '@dockleaf/dev/fakeDeviceInfo';
-import { buildReaction } from '../support/fixtures';
-import {
-  buildReactionAt,
-  buildReactions,
-  readChartMonths,
-  renderInsights,
-} from '../support/insights-actions';
+import { buildReactions } from '../support/export-fixtures';
+import { buildReaction, buildReactionAt } from '../support/fixtures';
+import { readChartMonths, renderInsights } from '../support/insights-user-actions';
 import { injectStatementFailure } from '../support/test-connection';
 import { pressButton, pressControl } from '../support/user-actions';
 
 describe('summary', () => {
   it('shows the severe reaction beside an average of 2 for severities 1, 1, 1 and 5', async () => {
-    await renderInsights([...buildReactions(3, { severity: 1 }), buildReaction({ severity: 5 })]);
+    await renderInsights([
+      ...buildReactions(3, () => ({ severity: 1 })),
+      buildReaction({ severity: 5 }),
+    ]);
 
     expect(screen.getByLabelText('Avg. severity: 2.0')).toBeOnTheScreen();
     expect(
@@ -49,7 +48,7 @@ describe('monthly chart', () => {
   }
 
   it('keeps the axis at 0 to 5 when every reaction is mild', async () => {
-    await renderInsights(buildReactions(3, { severity: 1 }));
+    await renderInsights(buildReactions(3, () => ({ severity: 1 })));
 
     expect(readDrawnLabels(/^\d$/)).toEqual(['0', '1', '2', '3', '4', '5']);
   });
@@ -96,7 +95,10 @@ describe('monthly chart', () => {
 
 describe('calendar', () => {
   it('labels a day with its worst severity', async () => {
-    await renderInsights([...buildReactions(2, { severity: 1 }), buildReaction({ severity: 5 })]);
+    await renderInsights([
+      ...buildReactions(2, () => ({ severity: 1 })),
+      buildReaction({ severity: 5 }),
+    ]);
 
     expect(
       screen.getByRole('button', { name: 'Wednesday, May 12, worst severity Severe' }),
@@ -163,7 +165,7 @@ describe('calendar', () => {
 
 describe('count cards', () => {
   it('shows a share with its denominator', async () => {
-    await renderInsights([...buildReactions(2, { setting: 'indoor' }), buildReaction()]);
+    await renderInsights([...buildReactions(2, () => ({ setting: 'indoor' })), buildReaction()]);
 
     expect(screen.getByLabelText('Indoor, 2 of 3 reactions, 67%')).toBeOnTheScreen();
   });
@@ -190,7 +192,7 @@ describe('count cards', () => {
 
   it('shows five named triggers until "Show all" is pressed', async () => {
     const detail = 'Egg, fish, kiwi, milk, soy, wheat';
-    await renderInsights(buildReactions(3, { triggers: [{ kind: 'food', detail }] }));
+    await renderInsights(buildReactions(3, () => ({ triggers: [{ kind: 'food', detail }] })));
     expect(screen.queryByText('Wheat')).not.toBeOnTheScreen();
 
     await pressButton('Show all 6 triggers');
@@ -199,7 +201,9 @@ describe('count cards', () => {
   });
 
   it('omits the cards and sections that have no data', async () => {
-    await renderInsights(buildReactions(3, { triggers: [], symptoms: [], notes: 'Felt dizzy' }));
+    await renderInsights(
+      buildReactions(3, () => ({ triggers: [], symptoms: [], notes: 'Felt dizzy' })),
+    );
 
     expect(screen.getAllByRole('heading').map(({ props }) => props.children)).toEqual([
       'Insights',

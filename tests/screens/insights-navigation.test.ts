@@ -1,8 +1,15 @@
 import { describe, expect, it } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import type { SymptomKind, TriggerKind } from '@dockleaf/core/reaction/reaction';
-import { buildReactionAt, pressTab, renderInsights } from '../support/insights-actions';
-import { enterText, pressButton, pressButtonTwice, pressControl } from '../support/user-actions';
+import { buildReactionAt } from '../support/fixtures';
+import { renderInsights } from '../support/insights-user-actions';
+import {
+  enterText,
+  pressButton,
+  pressButtonTwice,
+  pressControl,
+  pressTab,
+} from '../support/user-actions';
 
 const REACTIONS = [
   buildNamedReaction('2027-05-10T23:59', 'dander', 'Cat', 'itching'),

@@ -1,17 +1,12 @@
 import { describe, expect, it } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { DAY_MS } from '@dockleaf/core/time/timestamp';
-import { buildReaction, parseLocalTime } from '../support/fixtures';
-import {
-  buildReactionAt,
-  buildReactions,
-  pressTab,
-  readChartMonths,
-  renderInsights,
-} from '../support/insights-actions';
+import { buildReactions } from '../support/export-fixtures';
+import { buildReaction, buildReactionAt, parseLocalTime } from '../support/fixtures';
+import { readChartMonths, renderInsights } from '../support/insights-user-actions';
 import { renderApp } from '../support/render-app';
 import { injectStatementFailure } from '../support/test-connection';
-import { pressButton, resumeAppAfter } from '../support/user-actions';
+import { changeBillingState, pressButton, pressTab, resumeAppAfter } from '../support/user-actions';
 
 describe('locked Insights', () => {
   it('shows a free user no figures', async () => {
@@ -34,8 +29,7 @@ describe('locked Insights', () => {
   it('locks when the subscription lapses', async () => {
     const services = await renderInsights(buildReactions(3));
 
-    services.billing.setState('lapsed');
-    await resumeAppAfter(services, 0);
+    await changeBillingState(services, 'lapsed');
 
     expect(screen.getByText('See your patterns')).toBeOnTheScreen();
   });
@@ -118,10 +112,13 @@ describe('updates', () => {
   it('counts March 31, 23:30 in Los Angeles under April after a move to Berlin', async () => {
     const timeZone = 'America/Los_Angeles';
     const startedAt = parseLocalTime('2026-03-31T23:30', timeZone);
-    const services = await renderInsights(buildReactions(3, { startedAt }), {
-      timeZone,
-      currentTime: startedAt + 5 * DAY_MS,
-    });
+    const services = await renderInsights(
+      buildReactions(3, () => ({ startedAt })),
+      {
+        timeZone,
+        currentTime: startedAt + 5 * DAY_MS,
+      },
+    );
 
     services.clock.setTimeZone('Europe/Berlin');
     await resumeAppAfter(services, 0);

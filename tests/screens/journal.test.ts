@@ -2,7 +2,7 @@ import { describe, expect, it } from '@jest/globals';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 import { JOURNAL_PAGE_SIZE } from '@/services/journal-service';
-import { buildReaction, parseLocalTime } from '../support/fixtures';
+import { buildReaction, buildReactionAt } from '../support/fixtures';
 import { renderApp } from '../support/render-app';
 import { injectStatementFailure } from '../support/test-connection';
 import {
@@ -16,16 +16,12 @@ import {
 
 const reactions = [
   buildReaction({ triggers: [{ kind: 'pollen', detail: 'Birch' }] }),
-  buildReaction({
-    startedAt: parseLocalTime('2027-05-10T19:15'),
+  buildReactionAt('2027-05-10T19:15', {
     severity: 5,
     triggers: [{ kind: 'food', detail: 'Crème' }],
     symptoms: ['rash'],
   }),
-  buildReaction({
-    startedAt: parseLocalTime('2027-03-02T12:00'),
-    triggers: [{ kind: 'food', detail: 'Kiwi' }],
-  }),
+  buildReactionAt('2027-03-02T12:00', { triggers: [{ kind: 'food', detail: 'Kiwi' }] }),
 ];
 
 function listRowTitles() {
@@ -94,7 +90,7 @@ describe('list', () => {
 });
 
 describe('day strip', () => {
-  it('speaks the worst severity of a day', async () => {
+  it('labels a day with its worst severity', async () => {
     await renderApp({ reactions });
 
     expect(screen.getByLabelText('Monday, May 10, worst severity Severe')).toBeOnTheScreen();

@@ -1,20 +1,20 @@
 import { describe, expect, it } from '@jest/globals';
 import { cleanupAsync, screen } from '@testing-library/react-native';
-import { DAY_MS, MINUTE_MS } from '@dockleaf/core/time/timestamp';
+import { DAY_MS } from '@dockleaf/core/time/timestamp';
 import type { FakeServices } from '@dockleaf/dev/fakeServices';
-import { answerPrompt } from '../support/app-lock-actions';
+import { answerPrompt } from '../support/app-lock-user-actions';
 import { buildReaction, buildReminder } from '../support/fixtures';
 import { fireNotificationsAfter } from '../support/reminder-support';
 import { launchApp, renderApp } from '../support/render-app';
 import {
+  changeBillingState,
   enterText,
   pressButton,
   pressControl,
-  resumeAppAfter,
   runExternalEvent,
 } from '../support/user-actions';
 
-const NOTES_INPUT = 'Notes (optional)';
+const NOTES_LABEL = 'Notes (optional)';
 const reaction = buildReaction();
 const storedData = { reactions: [reaction], reminders: [buildReminder()] };
 
@@ -56,13 +56,14 @@ describe('a tap that launches the app', () => {
 
     await pressButton('Subscribe');
 
-    expect(screen.getByLabelText(NOTES_INPUT)).toBeOnTheScreen();
+    expect(screen.getByLabelText(NOTES_LABEL)).toBeOnTheScreen();
   });
 
   it('shows the Editor only after the app is unlocked', async () => {
     const services = await renderApp({ ...storedData, settings: { appLockEnabled: true } });
     await launchFromNotification(services);
-    expect(screen.queryByLabelText(NOTES_INPUT)).toBeNull();
+    expect(screen.queryByLabelText(NOTES_LABEL)).toBeNull();
+    expect(screen.getByRole('button')).toHaveAccessibleName('Unlock');
 
     await answerPrompt(services, 'success');
 
@@ -122,25 +123,24 @@ describe('a tap while the app is running', () => {
     ['an edit', `/reaction/${reaction.id}/edit`],
   ])('keeps the open form of %s', async (_description, initialUrl) => {
     const services = await renderApp({ ...storedData, initialUrl });
-    await enterText(NOTES_INPUT, 'Itchy eyes');
+    await enterText(NOTES_LABEL, 'Itchy eyes');
 
     await runExternalEvent(() => tapNextNotification(services));
 
-    expect(screen.getByLabelText(NOTES_INPUT)).toHaveDisplayValue('Itchy eyes');
+    expect(screen.getByLabelText(NOTES_LABEL)).toHaveDisplayValue('Itchy eyes');
   });
 
   it('keeps an Editor that is beneath the Paywall', async () => {
     const services = await renderApp({ ...storedData, initialUrl: '/reaction/new' });
     await pressControl('radio', 'Severity 3, Moderate');
-    await enterText(NOTES_INPUT, 'Itchy eyes');
-    services.billing.setState('lapsed');
-    await resumeAppAfter(services, MINUTE_MS);
+    await enterText(NOTES_LABEL, 'Itchy eyes');
+    await changeBillingState(services, 'lapsed');
     await pressButton('Save');
 
     await runExternalEvent(() => tapNextNotification(services));
     await pressButton('Close');
 
-    expect(screen.getByLabelText(NOTES_INPUT)).toHaveDisplayValue('Itchy eyes');
+    expect(screen.getByLabelText(NOTES_LABEL)).toHaveDisplayValue('Itchy eyes');
   });
 
   it('opens the Editor above another unsaved form, which keeps its text', async () => {

@@ -8,10 +8,10 @@ import { renderApp } from '../support/render-app';
 import { readReactions } from '../support/test-services';
 import {
   advanceTimers,
+  changeBillingState,
   pressButton,
   pressButtonTwice,
   pressControl,
-  resumeAppAfter,
   runExternalEvent,
 } from '../support/user-actions';
 
@@ -62,8 +62,7 @@ describe('a successful purchase', () => {
     const services = await renderApp({ initialUrl: '/reaction/new' });
     await pressControl('radio', /^Severity 4/);
     await pressButton('Rash');
-    services.billing.setState('lapsed');
-    await resumeAppAfter(services, 0);
+    await changeBillingState(services, 'lapsed');
     await pressButton('Save');
 
     await pressButton('Subscribe');
@@ -93,9 +92,7 @@ describe('other purchase outcomes', () => {
   it('unlocks a pending purchase at the next refresh', async () => {
     const services = await openPaywall('pending');
     await pressButton('Subscribe');
-    services.billing.setState('active');
-
-    await resumeAppAfter(services, 0);
+    await changeBillingState(services, 'active');
 
     expect(screen).toHavePathname('/reaction/new');
   });
@@ -188,4 +185,10 @@ it.each(['Terms of Use', 'Privacy Policy'])('links to the %s', async (title) => 
   await pressControl('link', title);
 
   expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
+});
+
+it('points to emergency help while the store is unreachable', async () => {
+  await openPaywall('unreachable');
+
+  expect(screen.getByText(/emergency number/)).toBeOnTheScreen();
 });

@@ -49,7 +49,7 @@ describe('the list', () => {
     expect(screen.getByText('Next: Tomorrow, 8:00 PM')).toBeOnTheScreen();
   });
 
-  it('speaks a reminder in the clock format and week order of the device', async () => {
+  it('labels a reminder in the clock format and week order of the device', async () => {
     await renderReminders({
       regionalSettings: GERMAN_REGIONAL_SETTINGS,
       reminders: [buildReminder({ weekdays: [1, 2] })],

@@ -6,9 +6,9 @@ import { renderApp } from '../support/render-app';
 import type { TestOptions } from '../support/test-services';
 import {
   advanceTimers,
+  changeBillingState,
   pressButton,
   pressButtonTwice,
-  resumeAppAfter,
 } from '../support/user-actions';
 
 function renderSettings(options: TestOptions = {}) {
@@ -30,9 +30,7 @@ describe('the subscription status', () => {
 
   it('tells an offline subscriber when the grace ends', async () => {
     const services = await renderSettings();
-    services.billing.setState('unreachable');
-
-    await resumeAppAfter(services, 0);
+    await changeBillingState(services, 'unreachable');
 
     expect(screen.getByText(/Works offline until May 14, 2028/)).toBeOnTheScreen();
   });
@@ -99,6 +97,14 @@ describe('Settings', () => {
     await pressButton('Settings');
 
     expect(screen.getByText('Dockleaf version 1.0.0')).toBeOnTheScreen();
+  });
+
+  it('opens from the Insights tab', async () => {
+    await renderApp({ billingState: 'free', initialUrl: '/insights' });
+
+    await pressButton('Settings');
+
+    expect(screen).toHavePathname('/settings');
   });
 
   it('counts the active custom fields', async () => {

@@ -2,7 +2,7 @@ import { describe, expect, it } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { DAY_MS, MINUTE_MS } from '@dockleaf/core/time/timestamp';
 import { GERMAN_REGIONAL_SETTINGS, US_REGIONAL_SETTINGS } from '@dockleaf/dev/fakeDeviceInfo';
-import { buildReaction, parseLocalTime } from '../support/fixtures';
+import { buildReaction, buildReactionAt, parseLocalTime } from '../support/fixtures';
 import { renderApp } from '../support/render-app';
 import {
   advanceTimers,
@@ -66,7 +66,7 @@ describe('after midnight passes', () => {
   });
 
   it('moves a date preset on', async () => {
-    const oldestMatch = buildReaction({ startedAt: parseLocalTime('2027-05-06T12:00') });
+    const oldestMatch = buildReactionAt('2027-05-06T12:00');
     const services = await renderApp({ reactions: [oldestMatch] });
     await pressButton(/^Dates filter/);
     await pressControl('menuitem', 'Last 7 days');
@@ -97,7 +97,7 @@ describe('display', () => {
     ['Today, 00:05', GERMAN_REGIONAL_SETTINGS],
     ['Today, 12:05 AM', US_REGIONAL_SETTINGS],
   ])('follows the clock format of the device: %s', async (expected, regionalSettings) => {
-    const reaction = buildReaction({ startedAt: parseLocalTime('2027-05-12T00:05') });
+    const reaction = buildReactionAt('2027-05-12T00:05');
 
     await renderApp({ regionalSettings, reactions: [reaction] });
 

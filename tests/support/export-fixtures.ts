@@ -7,6 +7,7 @@ import type { Reaction } from '@dockleaf/core/reaction/reaction';
 import { getRecentRange } from '@dockleaf/core/time/date-range';
 import { MINUTE_MS } from '@dockleaf/core/time/timestamp';
 import type { FakeServices } from '@dockleaf/dev/fakeServices';
+import { createDeferred } from './deferred';
 import { buildCustomField, buildReaction, TEST_DATE, TEST_TIME, TEST_TIME_ZONE } from './fixtures';
 import type { TestContext } from './test-services';
 
@@ -104,11 +105,10 @@ export function parseCsvRows(csv: string) {
   return rows.map((row) => Object.fromEntries(headers.map((name, index) => [name, row[index]])));
 }
 
-/** Holds every print job until the returned function is called. */
+/** Makes every print job wait, and returns a function that lets them continue. */
 export function holdPrintJobs({ printer }: FakeServices) {
   const { printToFile } = printer;
-  let finishPrinting = () => {};
-  const finished = new Promise<void>((resolve) => (finishPrinting = resolve));
-  printer.printToFile = (html, layout) => finished.then(() => printToFile(html, layout));
-  return finishPrinting;
+  const { promise, resolve } = createDeferred<void>();
+  printer.printToFile = (html, layout) => promise.then(() => printToFile(html, layout));
+  return resolve;
 }

@@ -40,6 +40,10 @@ export function buildReaction(overrides: Partial<Reaction> = {}): Reaction {
   };
 }
 
+export function buildReactionAt(localTime: string, overrides: Partial<Reaction> = {}) {
+  return buildReaction({ startedAt: parseLocalTime(localTime), ...overrides });
+}
+
 export function buildFormValues(overrides: Partial<ReactionFormValues> = {}): ReactionFormValues {
   return { ...createEmptyForm(TEST_TIME, []), severity: 3, symptoms: ['itching'], ...overrides };
 }

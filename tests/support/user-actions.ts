@@ -1,6 +1,7 @@
 import { jest } from '@jest/globals';
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { PRESS_GUARD_MS } from '@/hooks/use-press-guard';
+import type { BillingState } from '@dockleaf/dev/fakeBilling';
 import type { FakeServices } from '@dockleaf/dev/fakeServices';
 
 /** Enough for the longest chain: a save, a navigation, its query, and then the press guard. */
@@ -35,6 +36,12 @@ export function pressButton(name: AccessibleName) {
   return pressControl('button', name);
 }
 
+/** Queries by label, because the role of a tab is `button` on iOS and `tab` on Android. */
+export async function pressTab(name: 'Journal' | 'Insights') {
+  await userEvent.press(screen.getByLabelText(name));
+  await settleApp();
+}
+
 /** Presses twice before React renders again. */
 export function pressButtonTwice(name: AccessibleName) {
   const button = screen.getByRole('button', { name });
@@ -63,4 +70,10 @@ export async function resumeAppAfter({ lifecycle, clock }: FakeServices, duratio
   await runExternalEvent(() => lifecycle.emitState('background'));
   clock.advanceTime(durationMs);
   await runExternalEvent(() => lifecycle.emitState('active'));
+}
+
+/** Changes the store's answer, and makes the app refresh its entitlement. */
+export async function changeBillingState(services: FakeServices, billingState: BillingState) {
+  services.billing.setState(billingState);
+  await resumeAppAfter(services, 0);
 }
