@@ -1,13 +1,8 @@
 import { describe, expect, it } from '@jest/globals';
 import { DISCLAIMER_LINE } from '@dockleaf/core/brand/brand';
-import {
-  archivedMealField,
-  buildReactions,
-  completeReaction,
-  parseCsvRows,
-  readFileText,
-  readSharedText,
-} from '../support/export-fixtures';
+import { archivedMealField, completeReaction, parseCsvRows } from '../support/export-fixtures';
+import { readFileText, readSharedText } from '../support/export-test-services';
+import { buildReactions } from '../support/fixtures';
 import { renderApp } from '../support/render-app';
 import { pressButton, pressControl } from '../support/user-actions';
 

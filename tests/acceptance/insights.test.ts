@@ -1,6 +1,6 @@
 import { describe, expect, it } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
-import { buildReactions } from '../support/export-fixtures';
+import { buildReactions } from '../support/fixtures';
 import { readChartMonths, renderInsights } from '../support/insights-user-actions';
 import { pressButton, pressControl } from '../support/user-actions';
 

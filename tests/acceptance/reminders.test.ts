@@ -6,7 +6,7 @@ import {
   listDisplayedTitles,
   listScheduled,
   readReminders,
-} from '../support/reminder-support';
+} from '../support/reminder-test-services';
 import { renderApp } from '../support/render-app';
 import {
   enterText,

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { expect, type Page } from '@playwright/test';
-import { readBackupJson } from '../support/backup-files';
+import { readBackupJson } from '../support/backup-fixtures';
 import {
   chooseBackupFile,
   confirmRestore,

@@ -4,13 +4,13 @@ import { expect, it } from 'vitest';
 import { createEditForm } from '@dockleaf/core/reaction/reaction-form';
 import { createReactionFormSchema } from '@dockleaf/core/reaction/reaction-form-schema';
 import { readBackupV1 } from '../fixtures/backup-v1';
+import { readBackupJson } from '../support/backup-fixtures';
 import {
   createBackupBytes,
   readJournal,
   readStorage,
   restoreFile,
-} from '../support/backup-actions';
-import { readBackupJson } from '../support/backup-files';
+} from '../support/backup-test-services';
 import { buildReaction } from '../support/fixtures';
 import { createTestContext, readReactions, type TestContext } from '../support/test-services';
 

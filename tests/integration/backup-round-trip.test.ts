@@ -15,21 +15,20 @@ import { generateSampleReactions } from '@dockleaf/dev/sampleReactions';
 import { reactionArbitrary, storedTextArbitrary } from '../support/arbitraries';
 import {
   createBackupBytes,
-  getSuccessValue,
   readJournal,
   readStorage,
   restoreFile,
-  writeNamedPhoto,
-} from '../support/backup-actions';
-import { generatePhotoName } from '../support/backup-files';
+} from '../support/backup-test-services';
 import {
   buildCustomField,
   buildReaction,
   buildReminder,
+  generatePhotoName,
   TEST_TIME,
   TEST_TIME_ZONE,
 } from '../support/fixtures';
-import { createTestContext, type TestContext } from '../support/test-services';
+import { writeNamedPhoto } from '../support/photo-test-services';
+import { createTestContext, getSuccessValue, type TestContext } from '../support/test-services';
 
 const nameArbitrary = storedTextArbitrary.map((text) => fieldNameSchema.parse(text));
 

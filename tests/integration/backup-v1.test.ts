@@ -1,15 +1,10 @@
 import { strFromU8, unzipSync } from 'fflate';
 import { describe, expect, it } from 'vitest';
 import { readBackupV1 } from '../fixtures/backup-v1';
-import {
-  createBackupBytes,
-  getSuccessValue,
-  readJournal,
-  restoreFile,
-} from '../support/backup-actions';
-import { BACKUP_TIME } from '../support/backup-files';
+import { BACKUP_TIME } from '../support/backup-fixtures';
+import { createBackupBytes, readJournal, restoreFile } from '../support/backup-test-services';
 import { parseLocalTime } from '../support/fixtures';
-import { createTestContext } from '../support/test-services';
+import { createTestContext, getSuccessValue } from '../support/test-services';
 
 async function restoreBackupV1() {
   const context = await createTestContext({ currentTime: BACKUP_TIME });

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { deleteAllLocalData } from '@/services/data-deletion-service';
 import { EXPORT_FORMATS } from '@dockleaf/core/settings/settings';
-import { exportFile, startExport } from '../support/export-fixtures';
+import { exportFile, startExport } from '../support/export-test-services';
 import { buildReaction } from '../support/fixtures';
 import { createTestContext } from '../support/test-services';
 

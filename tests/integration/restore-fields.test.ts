@@ -1,16 +1,15 @@
 import { describe, expect, it } from 'vitest';
 import { writeCustomFields } from '@/db/repositories/custom-field-repository';
 import type { CustomField } from '@dockleaf/core/custom-field/custom-field';
+import { buildBackupFile } from '../support/backup-fixtures';
 import {
   createBackupBytes,
-  getSuccessValue,
   readJournal,
   readStorage,
   restoreFile,
-} from '../support/backup-actions';
-import { buildBackupFile } from '../support/backup-files';
+} from '../support/backup-test-services';
 import { buildCustomField, buildReaction } from '../support/fixtures';
-import { createTestContext } from '../support/test-services';
+import { createTestContext, getSuccessValue } from '../support/test-services';
 
 const meal = buildCustomField({ name: 'Meal' });
 

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { DAY_MS, MINUTE_MS } from '@dockleaf/core/time/timestamp';
 import { answerPrompt, renderLockedApp, renderUnlockedApp } from '../support/app-lock-user-actions';
 import { buildReaction, buildReminder } from '../support/fixtures';
-import { fireNotificationsAfter } from '../support/reminder-support';
+import { fireNotificationsAfter } from '../support/reminder-test-services';
 import { resumeAppAfter, runExternalEvent } from '../support/user-actions';
 
 const kiwiReaction = buildReaction({ triggers: [{ kind: 'food', detail: 'Kiwi' }] });

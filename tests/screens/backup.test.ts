@@ -1,8 +1,8 @@
 import { describe, expect, it, jest } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
-import { suspendFileWrites } from '../support/backup-actions';
-import { BACKUP_TIME, generatePhotoName } from '../support/backup-files';
-import { buildReaction } from '../support/fixtures';
+import { BACKUP_TIME } from '../support/backup-fixtures';
+import { suspendFileWrites } from '../support/backup-test-services';
+import { buildReaction, buildReactions, generatePhotoName } from '../support/fixtures';
 import { launchApp, renderApp } from '../support/render-app';
 import { injectStatementFailure } from '../support/test-connection';
 import { createTestContext, type TestOptions } from '../support/test-services';
@@ -156,7 +156,7 @@ describe('a share sheet that fails', () => {
 });
 
 describe('the prompt in the Journal', () => {
-  const reactions = Array.from({ length: 20 }, () => buildReaction());
+  const reactions = buildReactions(20);
 
   it('is absent with 19 reactions in no backup', async () => {
     await renderApp({ reactions: reactions.slice(1) });

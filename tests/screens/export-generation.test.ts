@@ -3,7 +3,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { writeReactions } from '@/db/repositories/reaction-write-repository';
 import { PRINT_TIMEOUT_MS } from '@/services/export-service';
 import { MINUTE_MS } from '@dockleaf/core/time/timestamp';
-import { holdPrintJobs } from '../support/export-fixtures';
+import { suspendPrintJobs } from '../support/export-test-services';
 import { queryShareButton, renderExport } from '../support/export-user-actions';
 import { buildReaction, TEST_TIME } from '../support/fixtures';
 import {
@@ -20,7 +20,7 @@ import {
 
 async function startSlowGeneration() {
   const services = await renderExport();
-  const finishPrinting = holdPrintJobs(services);
+  const finishPrinting = suspendPrintJobs(services);
   await pressButtonTwice('Generate');
   return { services, finishPrinting };
 }

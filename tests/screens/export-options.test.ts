@@ -1,7 +1,8 @@
 import { describe, expect, it } from '@jest/globals';
 import { screen, userEvent } from '@testing-library/react-native';
 import { DAY_MS } from '@dockleaf/core/time/timestamp';
-import { buildReactionsWithPhotos, readSharedText } from '../support/export-fixtures';
+import { buildReactionsWithPhotos } from '../support/export-fixtures';
+import { readSharedText } from '../support/export-test-services';
 import { queryShareButton, renderExport } from '../support/export-user-actions';
 import { buildReaction, TEST_TIME } from '../support/fixtures';
 import { launchApp, renderApp } from '../support/render-app';

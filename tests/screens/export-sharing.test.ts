@@ -1,8 +1,8 @@
 import { describe, expect, it } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { buildReactions } from '../support/export-fixtures';
 import { queryShareButton, renderExport } from '../support/export-user-actions';
+import { buildReactions } from '../support/fixtures';
 import type { TestOptions } from '../support/test-services';
 import { pressButton, pressButtonTwice } from '../support/user-actions';
 

@@ -1,8 +1,12 @@
 import { describe, expect, it } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { DAY_MS } from '@dockleaf/core/time/timestamp';
-import { buildReactions } from '../support/export-fixtures';
-import { buildReaction, buildReactionAt, parseLocalTime } from '../support/fixtures';
+import {
+  buildReaction,
+  buildReactionAt,
+  buildReactions,
+  parseLocalTime,
+} from '../support/fixtures';
 import { readChartMonths, renderInsights } from '../support/insights-user-actions';
 import { renderApp } from '../support/render-app';
 import { injectStatementFailure } from '../support/test-connection';

@@ -2,7 +2,7 @@ import { describe, expect, it } from '@jest/globals';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 import { JOURNAL_PAGE_SIZE } from '@/services/journal-service';
-import { buildReaction, buildReactionAt } from '../support/fixtures';
+import { buildReaction, buildReactionAt, buildReactions } from '../support/fixtures';
 import { renderApp } from '../support/render-app';
 import { injectStatementFailure } from '../support/test-connection';
 import {
@@ -51,7 +51,7 @@ describe('list', () => {
 
   it('loads the next page at the end of the list', async () => {
     const reactionCount = JOURNAL_PAGE_SIZE + 1;
-    await renderApp({ reactions: Array.from({ length: reactionCount }, () => buildReaction()) });
+    await renderApp({ reactions: buildReactions(reactionCount) });
     const list = screen.UNSAFE_getByType(FlatList);
 
     await runExternalEvent(() => fireEvent(list, 'endReached'));

@@ -4,7 +4,7 @@ import { DAY_MS } from '@dockleaf/core/time/timestamp';
 import type { FakeServices } from '@dockleaf/dev/fakeServices';
 import { answerPrompt } from '../support/app-lock-user-actions';
 import { buildReaction, buildReminder } from '../support/fixtures';
-import { fireNotificationsAfter } from '../support/reminder-support';
+import { fireNotificationsAfter } from '../support/reminder-test-services';
 import { launchApp, renderApp } from '../support/render-app';
 import {
   changeBillingState,

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { CORRUPT_PHOTO } from '@dockleaf/dev/fakePhotoPicker';
 import type { FakeServices } from '@dockleaf/dev/fakeServices';
 import { APP_SETTINGS_URL } from '@dockleaf/dev/fakeUrlOpener';
-import { readAllFiles, readPhotos, storeReactionWithPhotos } from '../support/photo-fixtures';
+import { readAllFiles, readPhotos, storeReactionWithPhotos } from '../support/photo-test-services';
 import { launchApp, renderApp } from '../support/render-app';
 import { createTestContext, readReactions } from '../support/test-services';
 import { pressButton, pressButtonTwice, runExternalEvent } from '../support/user-actions';

@@ -2,7 +2,7 @@ import { afterEach, describe, expect, it, jest } from '@jest/globals';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { BackHandler } from 'react-native';
-import { readAllFiles, storeReactionWithPhotos, writePhoto } from '../support/photo-fixtures';
+import { readAllFiles, storeReactionWithPhotos, writePhoto } from '../support/photo-test-services';
 import { launchApp } from '../support/render-app';
 import { createTestContext, type TestOptions } from '../support/test-services';
 import { pressButton, resumeAppAfter, runExternalEvent } from '../support/user-actions';

@@ -2,7 +2,11 @@ import { describe, expect, it } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { GERMAN_REGIONAL_SETTINGS } from '@dockleaf/dev/fakeDeviceInfo';
 import { buildReminder } from '../support/fixtures';
-import { listScheduled, listScheduledTriggers, readReminders } from '../support/reminder-support';
+import {
+  listScheduled,
+  listScheduledTriggers,
+  readReminders,
+} from '../support/reminder-test-services';
 import { renderApp } from '../support/render-app';
 import { injectStatementFailure } from '../support/test-connection';
 import {

@@ -6,7 +6,7 @@ import { GERMAN_REGIONAL_SETTINGS } from '@dockleaf/dev/fakeDeviceInfo';
 import type { FakeNotificationState } from '@dockleaf/dev/fakeNotificationScheduler';
 import { APP_SETTINGS_URL } from '@dockleaf/dev/fakeUrlOpener';
 import { buildReminder, parseLocalTime, TEST_DATE } from '../support/fixtures';
-import { listScheduled } from '../support/reminder-support';
+import { listScheduled } from '../support/reminder-test-services';
 import { launchApp } from '../support/render-app';
 import { injectStatementFailure } from '../support/test-connection';
 import { createTestContext, type TestOptions } from '../support/test-services';

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { PHOTO_CACHE_NAME } from '@dockleaf/dev/browserFileStore';
 import { generateSampleReactions } from '@dockleaf/dev/sampleReactions';
 import { readBackupV1 } from '../fixtures/backup-v1';
-import { buildBackupFile, readBackupJson } from '../support/backup-files';
+import { buildBackupFile, readBackupJson } from '../support/backup-fixtures';
 import {
   chooseBackupFile,
   confirmRestore,

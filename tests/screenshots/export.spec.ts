@@ -1,12 +1,12 @@
 import { MAX_REPORT_PHOTO_COUNT } from '@dockleaf/core/export/export-scope';
-import { buildBackupFile, generatePhotoName } from '../support/backup-files';
+import { buildBackupFile } from '../support/backup-fixtures';
 import {
   chooseBackupFile,
   confirmRestore,
   openRestoreScreen,
 } from '../support/backup-preview-actions';
-import { buildReactions } from '../support/export-fixtures';
 import { openSampleExport } from '../support/export-preview-actions';
+import { buildReactions, generatePhotoName } from '../support/fixtures';
 import { drawRashJpeg } from '../support/photo-preview-actions';
 import {
   clickButton,

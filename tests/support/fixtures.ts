@@ -4,6 +4,7 @@ import type { CustomField } from '@dockleaf/core/custom-field/custom-field';
 import type { Reaction } from '@dockleaf/core/reaction/reaction';
 import { createEmptyForm, type ReactionFormValues } from '@dockleaf/core/reaction/reaction-form';
 import type { Reminder } from '@dockleaf/core/reminder/reminder';
+import { MINUTE_MS } from '@dockleaf/core/time/timestamp';
 
 export const TEST_TIME_ZONE = 'America/New_York';
 
@@ -42,6 +43,20 @@ export function buildReaction(overrides: Partial<Reaction> = {}): Reaction {
 
 export function buildReactionAt(localTime: string, overrides: Partial<Reaction> = {}) {
   return buildReaction({ startedAt: parseLocalTime(localTime), ...overrides });
+}
+
+/** Returns reactions one minute apart, newest first. */
+export function buildReactions(
+  reactionCount: number,
+  getOverrides: (index: number) => Partial<Reaction> = () => ({}),
+) {
+  return Array.from({ length: reactionCount }, (_item, index) =>
+    buildReaction({ startedAt: TEST_TIME - index * MINUTE_MS, ...getOverrides(index) }),
+  );
+}
+
+export function generatePhotoName() {
+  return `${randomUUID()}.jpg`;
 }
 
 export function buildFormValues(overrides: Partial<ReactionFormValues> = {}): ReactionFormValues {

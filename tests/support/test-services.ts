@@ -10,6 +10,7 @@ import type { CustomField } from '@dockleaf/core/custom-field/custom-field';
 import type { RegionalSettings } from '@dockleaf/core/platform/device-info';
 import type { Reaction } from '@dockleaf/core/reaction/reaction';
 import type { Reminder } from '@dockleaf/core/reminder/reminder';
+import type { Result } from '@dockleaf/core/result';
 import type { Settings } from '@dockleaf/core/settings/settings';
 import type { BillingState } from '@dockleaf/dev/fakeBilling';
 import { createFakeClock } from '@dockleaf/dev/fakeClock';
@@ -60,4 +61,9 @@ export async function createTestContext(options: TestOptions = {}) {
 /** Returns every stored reaction, newest first. */
 export function readReactions({ database }: AppServices) {
   return database.runExclusive((connection) => selectReactions(connection, {}));
+}
+
+export function getSuccessValue<Value>(result: Result<Value, string>) {
+  if (!result.ok) throw new Error(`Expected a success, received ${JSON.stringify(result)}`);
+  return result.value;
 }

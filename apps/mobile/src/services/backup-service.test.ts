@@ -1,29 +1,27 @@
 import { unzipSync } from 'fflate';
 import { describe, expect, it, vi } from 'vitest';
 import { HOUR_MS } from '@dockleaf/core/time/timestamp';
-import {
-  createBackupBytes,
-  getSuccessValue,
-  restoreFile,
-  writeNamedPhoto,
-} from '../../../../tests/support/backup-actions';
-import { generatePhotoName, readBackupJson } from '../../../../tests/support/backup-files';
+import { readBackupJson } from '../../../../tests/support/backup-fixtures';
+import { createBackupBytes, restoreFile } from '../../../../tests/support/backup-test-services';
 import {
   buildFormValues,
   buildReaction,
+  buildReactions,
   buildReminder,
+  generatePhotoName,
   TEST_TIME,
 } from '../../../../tests/support/fixtures';
-import { createTestContext, readReactions } from '../../../../tests/support/test-services';
+import { writeNamedPhoto } from '../../../../tests/support/photo-test-services';
+import {
+  createTestContext,
+  getSuccessValue,
+  readReactions,
+} from '../../../../tests/support/test-services';
 import { confirmBackup, createBackup } from './backup-service';
 import { isBackupDue, loadBackupStatus } from './backup-status-service';
 import { deleteAllLocalData } from './data-deletion-service';
 import { saveReaction } from './editor-service';
 import { selectBackup } from './restore-preview-service';
-
-function buildReactions(count: number) {
-  return Array.from({ length: count }, () => buildReaction());
-}
 
 describe('createBackup', () => {
   it('needs no subscription', async () => {

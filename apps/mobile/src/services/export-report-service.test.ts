@@ -1,14 +1,9 @@
 import { describe, expect, it } from 'vitest';
 import { EXPORT_FORMATS } from '@dockleaf/core/settings/settings';
 import { GERMAN_REGIONAL_SETTINGS } from '@dockleaf/dev/fakeDeviceInfo';
-import {
-  buildReactions,
-  buildReactionsWithPhotos,
-  exportText,
-  parseCsvRows,
-  startExport,
-} from '../../../../tests/support/export-fixtures';
-import { buildReaction, parseLocalTime } from '../../../../tests/support/fixtures';
+import { buildReactionsWithPhotos, parseCsvRows } from '../../../../tests/support/export-fixtures';
+import { exportText, startExport } from '../../../../tests/support/export-test-services';
+import { buildReaction, buildReactions, parseLocalTime } from '../../../../tests/support/fixtures';
 import { createTestContext } from '../../../../tests/support/test-services';
 
 describe('notes', () => {

@@ -3,14 +3,13 @@ import { DEFAULT_EXPORT_OPTIONS } from '@dockleaf/core/export/export-options';
 import { EXPORT_FORMATS } from '@dockleaf/core/settings/settings';
 import { US_REGIONAL_SETTINGS } from '@dockleaf/dev/fakeDeviceInfo';
 import {
-  buildReactions,
   exportFile,
   exportText,
-  holdPrintJobs,
   readFileText,
   startExport,
-} from '../../../../tests/support/export-fixtures';
-import { buildReaction } from '../../../../tests/support/fixtures';
+  suspendPrintJobs,
+} from '../../../../tests/support/export-test-services';
+import { buildReaction, buildReactions } from '../../../../tests/support/fixtures';
 import { createTestContext } from '../../../../tests/support/test-services';
 import { PRINT_TIMEOUT_MS, rememberExportOptions } from './export-service';
 import type { ExportProgress } from './export-task';
@@ -114,7 +113,7 @@ describe('generateExport', () => {
 describe('printing', () => {
   async function startHeldPrintJob() {
     const context = await createTestContext({ reactions });
-    const finishPrinting = holdPrintJobs(context);
+    const finishPrinting = suspendPrintJobs(context);
     const controller = new AbortController();
     vi.useFakeTimers();
     const result = startExport(context, {}, { signal: controller.signal });

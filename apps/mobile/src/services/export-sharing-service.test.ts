@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { exportFile } from '../../../../tests/support/export-fixtures';
+import { exportFile } from '../../../../tests/support/export-test-services';
 import { buildReaction } from '../../../../tests/support/fixtures';
 import { createTestContext } from '../../../../tests/support/test-services';
 import { refreshEntitlement } from './entitlement-service';

@@ -5,7 +5,7 @@ import {
   readAllFiles,
   storeReactionWithPhotos,
   writePhoto,
-} from '../../../../tests/support/photo-fixtures';
+} from '../../../../tests/support/photo-test-services';
 import { injectStatementFailure } from '../../../../tests/support/test-connection';
 import { createTestContext, type TestContext } from '../../../../tests/support/test-services';
 import { saveDraft } from './draft-service';

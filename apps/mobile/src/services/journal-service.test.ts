@@ -6,7 +6,7 @@ import { generateSampleReactions } from '@dockleaf/dev/sampleReactions';
 import {
   buildCustomField,
   buildReaction,
-  parseLocalTime,
+  buildReactionAt,
   TEST_TIME,
   TEST_TIME_ZONE,
 } from '../../../../tests/support/fixtures';
@@ -27,10 +27,6 @@ function loadPage(
 async function filterReactions(reactions: Reaction[], filters: Partial<JournalFilters>) {
   const context = await createTestContext({ reactions, customFields: [mealField] });
   return (await loadPage(context, filters)).reactions;
-}
-
-function buildReactionAt(localTime: string, overrides: Partial<Reaction> = {}) {
-  return buildReaction({ startedAt: parseLocalTime(localTime), ...overrides });
 }
 
 describe('paging', () => {

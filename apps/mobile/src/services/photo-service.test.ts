@@ -2,7 +2,7 @@ import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { photoFileNamesSchema } from '@dockleaf/core/reaction/reaction-schema';
 import { createSuccess } from '@dockleaf/core/result';
 import { CORRUPT_PHOTO } from '@dockleaf/dev/fakePhotoPicker';
-import { readAllFiles, readPhotos } from '../../../../tests/support/photo-fixtures';
+import { readAllFiles, readPhotos } from '../../../../tests/support/photo-test-services';
 import { createTestContext, type TestContext } from '../../../../tests/support/test-services';
 import { importPhotos, loadPhotoUri, PHOTO_ENCODING_TIMEOUT_MS } from './photo-service';
 

@@ -2,7 +2,10 @@ import { describe, expect, it, vi } from 'vitest';
 import { MAX_REMINDER_COUNT } from '@dockleaf/core/reminder/reminder';
 import type { ReminderFormValues } from '@dockleaf/core/reminder/reminder-schema';
 import { buildReminder } from '../../../../tests/support/fixtures';
-import { listScheduled, listScheduledTriggers } from '../../../../tests/support/reminder-support';
+import {
+  listScheduled,
+  listScheduledTriggers,
+} from '../../../../tests/support/reminder-test-services';
 import { createTestContext, type TestContext } from '../../../../tests/support/test-services';
 import {
   deleteReminder,

@@ -9,7 +9,7 @@ import {
   listScheduled,
   listScheduledTriggers,
   readReminders,
-} from '../../../../tests/support/reminder-support';
+} from '../../../../tests/support/reminder-test-services';
 import { createTestContext, type TestContext } from '../../../../tests/support/test-services';
 import { NOTIFICATION_TIMEOUT_MS } from './notification-permission-service';
 import { needsSynchronization, synchronizeReminders } from './reminder-sync-service';

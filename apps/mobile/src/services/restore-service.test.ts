@@ -1,18 +1,21 @@
 import { describe, expect, it, vi } from 'vitest';
+import { BACKUP_TIME, buildBackupFile } from '../../../../tests/support/backup-fixtures';
 import {
-  getSuccessValue,
   readJournal,
   readStorage,
   restoreFile,
-} from '../../../../tests/support/backup-actions';
-import { BACKUP_TIME, buildBackupFile } from '../../../../tests/support/backup-files';
+} from '../../../../tests/support/backup-test-services';
 import {
   buildFormValues,
   buildReaction,
   buildReminder,
   TEST_TIME,
 } from '../../../../tests/support/fixtures';
-import { createTestContext, readReactions } from '../../../../tests/support/test-services';
+import {
+  createTestContext,
+  getSuccessValue,
+  readReactions,
+} from '../../../../tests/support/test-services';
 import { loadBackupStatus } from './backup-status-service';
 import { saveReaction } from './editor-service';
 import { selectBackup } from './restore-preview-service';

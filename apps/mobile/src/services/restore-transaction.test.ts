@@ -1,15 +1,23 @@
 import { strToU8 } from 'fflate';
 import { describe, expect, it, vi } from 'vitest';
 import { createEditForm, type ReactionFormValues } from '@dockleaf/core/reaction/reaction-form';
+import { buildBackupFile } from '../../../../tests/support/backup-fixtures';
 import {
   readJournal,
   readStorage,
   restoreFile,
+} from '../../../../tests/support/backup-test-services';
+import {
+  buildCustomField,
+  buildReaction,
+  buildReminder,
+  generatePhotoName,
+} from '../../../../tests/support/fixtures';
+import {
+  readAllFiles,
+  readPhotos,
   writeNamedPhoto,
-} from '../../../../tests/support/backup-actions';
-import { buildBackupFile, generatePhotoName } from '../../../../tests/support/backup-files';
-import { buildCustomField, buildReaction, buildReminder } from '../../../../tests/support/fixtures';
-import { readAllFiles, readPhotos } from '../../../../tests/support/photo-fixtures';
+} from '../../../../tests/support/photo-test-services';
 import { injectStatementFailure } from '../../../../tests/support/test-connection';
 import { createTestContext, type TestContext } from '../../../../tests/support/test-services';
 import { loadLatestDraft, saveDraft } from './draft-service';

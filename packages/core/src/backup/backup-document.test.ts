@@ -1,6 +1,11 @@
 import { describe, expect, it } from 'vitest';
-import { buildBackupJson, generatePhotoName } from '../../../../tests/support/backup-files';
-import { buildCustomField, buildReaction, buildReminder } from '../../../../tests/support/fixtures';
+import { buildBackupJson } from '../../../../tests/support/backup-fixtures';
+import {
+  buildCustomField,
+  buildReaction,
+  buildReminder,
+  generatePhotoName,
+} from '../../../../tests/support/fixtures';
 import { parseBackupDocument } from './backup-document';
 import { catchBackupError } from './backup-error';
 import { MAX_BACKUP_FIELD_COUNT, MAX_BACKUP_REACTION_COUNT } from './backup-format';

@@ -1,12 +1,8 @@
 import { strToU8, zipSync } from 'fflate';
 import { describe, expect, it, vi } from 'vitest';
 import { createFakeFileStore } from '@dockleaf/dev/fakeFileStore';
-import {
-  buildBackupFile,
-  buildBackupJson,
-  generatePhotoName,
-} from '../../../../tests/support/backup-files';
-import { buildReaction } from '../../../../tests/support/fixtures';
+import { buildBackupFile, buildBackupJson } from '../../../../tests/support/backup-fixtures';
+import { buildReaction, generatePhotoName } from '../../../../tests/support/fixtures';
 import { catchBackupError } from './backup-error';
 import {
   MAX_BACKUP_PHOTO_SIZE,

@@ -1,7 +1,11 @@
 import { describe, expect, it, vi } from 'vitest';
 import { createFakeFileStore } from '@dockleaf/dev/fakeFileStore';
-import { generatePhotoName } from '../../../../tests/support/backup-files';
-import { buildCustomField, buildReaction, TEST_TIME } from '../../../../tests/support/fixtures';
+import {
+  buildCustomField,
+  buildReaction,
+  generatePhotoName,
+  TEST_TIME,
+} from '../../../../tests/support/fixtures';
 import type { Reaction } from '../reaction/reaction';
 import { INITIAL_SETTINGS } from '../settings/settings';
 import { catchBackupError } from './backup-error';

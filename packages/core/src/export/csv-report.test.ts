@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { reportArbitrary } from '../../../../tests/support/export-arbitraries';
 import {
   buildReport,
   parseCsvRecords,
   parseCsvRows,
 } from '../../../../tests/support/export-fixtures';
 import { buildCustomField, buildReaction } from '../../../../tests/support/fixtures';
-import { reportArbitrary } from '../../../../tests/support/report-arbitrary';
 import { DISCLAIMER_LINE } from '../brand/brand';
 import type { CustomFieldType } from '../custom-field/custom-field';
 import type { Reaction } from '../reaction/reaction';

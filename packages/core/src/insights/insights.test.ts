@@ -1,14 +1,14 @@
 import { describe, expect, it } from 'vitest';
-import { buildReaction, parseLocalTime, TEST_TIME_ZONE } from '../../../../tests/support/fixtures';
-import type { Severity } from '../reaction/reaction';
+import {
+  buildReaction,
+  buildReactionAt,
+  parseLocalTime,
+  TEST_TIME_ZONE,
+} from '../../../../tests/support/fixtures';
 import { getRecentRange } from '../time/date-range';
 import { computeInsights, hasEnoughReactions } from './insights';
 
 const YEAR_RANGE = { startDate: '2027-01-01', endDate: '2027-12-31' };
-
-function buildReactionAt(localTime: string, severity: Severity = 3) {
-  return buildReaction({ startedAt: parseLocalTime(localTime), severity });
-}
 
 describe('computeInsights', () => {
   it.each([
@@ -25,7 +25,10 @@ describe('computeInsights', () => {
   });
 
   it('returns a gap, not a zero, for an empty February between January and March', () => {
-    const reactions = [buildReactionAt('2027-01-10', 4), buildReactionAt('2027-03-10', 2)];
+    const reactions = [
+      buildReactionAt('2027-01-10', { severity: 4 }),
+      buildReactionAt('2027-03-10', { severity: 2 }),
+    ];
     const range = { startDate: '2027-01-01', endDate: '2027-03-31' };
 
     const { months } = computeInsights(reactions, range, TEST_TIME_ZONE);

@@ -1,16 +1,13 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import {
-  buildReactions,
-  buildReport,
-  completeReaction,
-} from '../../../../../tests/support/export-fixtures';
+import { listUserTexts, reportArbitrary } from '../../../../../tests/support/export-arbitraries';
+import { buildReport, completeReaction } from '../../../../../tests/support/export-fixtures';
 import {
   buildCustomField,
   buildReaction,
+  buildReactions,
   parseLocalTime,
 } from '../../../../../tests/support/fixtures';
-import { listUserTexts, reportArbitrary } from '../../../../../tests/support/report-arbitrary';
 import { DISCLAIMER_LINE } from '../../brand/brand';
 import type { Severity } from '../../reaction/reaction';
 import type { Report, ReportPhotos } from '../report';

@@ -1,12 +1,19 @@
-import { randomUUID } from 'node:crypto';
 import { writeReactions } from '@/db/repositories/reaction-write-repository';
 import type { FakeServices } from '@dockleaf/dev/fakeServices';
-import { buildReaction } from './fixtures';
+import { buildReaction, generatePhotoName } from './fixtures';
+
+export function writeNamedPhoto(
+  { files }: FakeServices,
+  fileName: string,
+  content: string | Uint8Array,
+) {
+  return files.writeFile(files.getFileUri('photos', fileName), content);
+}
 
 /** Writes a file to the `photos` directory, and returns its name. A fake photo is text. */
-export async function writePhoto({ files }: FakeServices, content: string) {
-  const fileName = `${randomUUID()}.jpg`;
-  await files.writeFile(files.getFileUri('photos', fileName), content);
+export async function writePhoto(services: FakeServices, content: string) {
+  const fileName = generatePhotoName();
+  await writeNamedPhoto(services, fileName, content);
   return fileName;
 }
 

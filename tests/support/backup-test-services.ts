@@ -6,15 +6,9 @@ import { discardFile } from '@/services/file-cleanup-service';
 import { selectBackup } from '@/services/restore-preview-service';
 import { restoreBackup } from '@/services/restore-service';
 import type { ProgressObserver } from '@dockleaf/core/progress';
-import type { Result } from '@dockleaf/core/result';
 import type { FakeServices } from '@dockleaf/dev/fakeServices';
 import { createDeferred } from './deferred';
-import { readReactions, type TestContext } from './test-services';
-
-export function getSuccessValue<Value>(result: Result<Value, string>) {
-  if (!result.ok) throw new Error(`Expected a success, received ${JSON.stringify(result)}`);
-  return result.value;
-}
+import { getSuccessValue, readReactions, type TestContext } from './test-services';
 
 export async function createBackupBytes(context: TestContext) {
   const { uri } = getSuccessValue(await createBackup(context));
@@ -35,14 +29,6 @@ export async function restoreFile(
   } finally {
     await discardFile(context, selection.value.archive.uri);
   }
-}
-
-export function writeNamedPhoto(
-  { files }: FakeServices,
-  fileName: string,
-  content: string | Uint8Array,
-) {
-  return files.writeFile(files.getFileUri('photos', fileName), content);
 }
 
 /** Latin-1 keeps every byte, and strings are much faster to compare than arrays. */

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { strFromU8, strToU8, unzipSync, zipSync, type Zippable } from 'fflate';
 import type { BackupDocument } from '@dockleaf/core/backup/backup-format';
 import { parseLocalTime } from './fixtures';
@@ -29,8 +28,4 @@ export function buildBackupFile(overrides: DocumentOverrides = {}, otherEntries:
 
 export function readBackupJson(file: Uint8Array) {
   return JSON.parse(strFromU8(unzipSync(file)['journal.json']!));
-}
-
-export function generatePhotoName() {
-  return `${randomUUID()}.jpg`;
 }
