@@ -8,13 +8,17 @@ import {
 import type { Clock } from '@dockleaf/core/platform/clock';
 import { DAY_MS, type Timestamp } from '@dockleaf/core/time/timestamp';
 
-/** `pending` and `cancelled` are free users whose purchases have that outcome. */
+/** Just below the app's billing timeout. */
+const SLOW_RESPONSE_MS = 9_000;
+
+/** `pending`, `cancelled` and `slow` are free users whose purchases behave that way. */
 export const BILLING_STATES = [
   'free',
   'active',
   'lapsed',
   'pending',
   'cancelled',
+  'slow',
   'unreachable',
 ] as const;
 
@@ -48,14 +52,14 @@ export function createFakeBilling(clock: Clock): FakeBilling {
     return clock.getCurrentTime() + dayCount * DAY_MS;
   }
 
-  function assertReachable(): void {
-    if (account.getState().state === 'unreachable') {
-      throw new Error('Fake billing state is "unreachable"');
-    }
+  async function simulateRequest(): Promise<void> {
+    const { state } = account.getState();
+    if (state === 'unreachable') throw new Error('Fake billing state is "unreachable"');
+    if (state === 'slow') await new Promise((resolve) => setTimeout(resolve, SLOW_RESPONSE_MS));
   }
 
   async function getEntitlement(): Promise<Entitlement> {
-    assertReachable();
+    await simulateRequest();
     const { state, productId, expiresAt } = account.getState();
     return { active: state === 'active', productId, expiresAt };
   }
@@ -72,11 +76,11 @@ export function createFakeBilling(clock: Clock): FakeBilling {
       );
     },
     async getPackages() {
-      assertReachable();
+      await simulateRequest();
       return PACKAGES;
     },
     async purchase(productId) {
-      assertReachable();
+      await simulateRequest();
       const { state } = account.getState();
       if (state === 'pending' || state === 'cancelled') return state;
       const expiresAt = getTimeAfterDays(productId === PRODUCT_IDS.yearly ? 365 : 30);
@@ -88,7 +92,7 @@ export function createFakeBilling(clock: Clock): FakeBilling {
       return entitlement.active ? entitlement : null;
     },
     async openManage() {
-      assertReachable();
+      await simulateRequest();
     },
   };
 }

@@ -132,14 +132,14 @@ describe('urgent notice', () => {
     expect(screen.getByText(URGENT_MESSAGE)).toBeOnTheScreen();
   });
 
-  it('shows once, beneath the control that raised it first', async () => {
+  it('shows once, beneath the control that raised it last', async () => {
     await renderEditor();
     await pressButton('Breathing trouble');
 
     await pressControl('radio', 'Severity 5, Severe');
 
     const texts = screen.getAllByText(/^(Symptoms|Happening now.*)$/);
-    expect(texts.map((text) => text.props.children)).toEqual(['Symptoms', URGENT_TITLE]);
+    expect(texts.map((text) => text.props.children)).toEqual([URGENT_TITLE, 'Symptoms']);
   });
 
   it('does not block the save', async () => {

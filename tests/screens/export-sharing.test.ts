@@ -1,10 +1,12 @@
 import { describe, expect, it } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { COMPOSER_TIMEOUT_MS } from '@/services/composer-service';
+import { createDeferred } from '../support/deferred';
 import { queryShareButton, renderExport } from '../support/export-user-actions';
 import { buildReactions } from '../support/fixtures';
 import type { TestOptions } from '../support/test-services';
-import { pressButton, pressButtonTwice } from '../support/user-actions';
+import { advanceTimers, pressButton, pressButtonTwice } from '../support/user-actions';
 
 async function renderGeneratedFile(options: TestOptions = {}) {
   const services = await renderExport(options);
@@ -46,6 +48,16 @@ describe('the actions of a generated file', () => {
 
     const calls = [...shareSheet.sharedFiles, ...printer.previewedUris, ...urlOpener.openedUrls];
     expect(calls).toHaveLength(1);
+  });
+
+  it('say what happened when the composer never opens', async () => {
+    const { urlOpener } = await renderGeneratedFile();
+    urlOpener.openUrl = () => createDeferred<never>().promise;
+    await pressButton('Email');
+
+    await advanceTimers(COMPOSER_TIMEOUT_MS);
+
+    expect(screen.getByText(/No email app/)).toBeOnTheScreen();
   });
 
   it.each([

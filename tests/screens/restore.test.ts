@@ -186,20 +186,26 @@ describe('Restore', () => {
     expect(screen.getByRole('progressbar', { name: 'Restoring' })).toBeOnTheScreen();
   });
 
-  it.each(['Cancel', 'Back'])(
-    'changes nothing after %s is pressed while it writes',
-    async (buttonName) => {
-      const services = await chooseFile(readBackupV1());
-      const resumeWrites = suspendFileWrites(services);
-      await pressButton('Restore');
+  it('changes nothing after Cancel is pressed while it writes', async () => {
+    const services = await chooseFile(readBackupV1());
+    const resumeWrites = suspendFileWrites(services);
+    await pressButton('Restore');
 
-      await pressButton(buttonName);
-      await runExternalEvent(resumeWrites);
+    await pressButton('Cancel');
+    await runExternalEvent(resumeWrites);
 
-      expect(await readReactions(services)).toEqual([]);
-      expect(screen.getByText(/Restore cancelled/)).toBeOnTheScreen();
-    },
-  );
+    expect(await readReactions(services)).toEqual([]);
+    expect(screen.getByText(/Restore cancelled/)).toBeOnTheScreen();
+  });
+
+  it('stays open when Back is pressed while it writes', async () => {
+    suspendFileWrites(await chooseFile(readBackupV1()));
+    await pressButton('Restore');
+
+    await pressButton('Back');
+
+    expect(screen).toHavePathname('/settings/backup/restore');
+  });
 });
 
 describe('a database failure', () => {

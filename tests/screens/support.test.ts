@@ -1,6 +1,6 @@
 import { describe, expect, it } from '@jest/globals';
-import { screen } from '@testing-library/react-native';
-import { MAIL_COMPOSER_TIMEOUT_MS } from '@/services/support-service';
+import { screen, userEvent } from '@testing-library/react-native';
+import { COMPOSER_TIMEOUT_MS } from '@/services/composer-service';
 import { launchApp, renderApp } from '../support/render-app';
 import { createTestContext } from '../support/test-services';
 import {
@@ -29,6 +29,16 @@ describe('Send', () => {
     expect(urlOpener.openedUrls).toEqual([
       `mailto:support@example.com?subject=${subject}&body=Hello`,
     ]);
+  });
+
+  it('ignores a second press that follows the opening of the composer', async () => {
+    const { urlOpener } = await renderFilledForm();
+    await userEvent.press(screen.getByRole('button', { name: 'Send' }));
+    await advanceTimers(1);
+
+    await pressButton('Send');
+
+    expect(urlOpener.openedUrls).toHaveLength(1);
   });
 
   it('attaches exactly the diagnostics that the form shows', async () => {
@@ -66,7 +76,7 @@ describe('Send', () => {
     urlOpener.openUrl = openUrl;
 
     await pressButton('Send');
-    await advanceTimers(MAIL_COMPOSER_TIMEOUT_MS);
+    await advanceTimers(COMPOSER_TIMEOUT_MS);
 
     expect(screen.getByRole('alert')).toHaveTextContent(/No mail app opened.*support@example\.com/);
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('Hello');

@@ -28,6 +28,16 @@ test('first run and Paywall', async ({ page, captureScreen }) => {
   await captureScreen('legal-privacy');
 });
 
+test('slow store', async ({ page, captureScreen }) => {
+  await openJournal(page, { billingState: 'slow' });
+  await clickButton(page, 'Add');
+  await captureScreen('paywall-loading', { isLoading: true });
+
+  await page.getByRole('radio', { name: /^Yearly/ }).waitFor();
+  await clickButton(page, 'Subscribe');
+  await captureScreen('paywall-purchasing');
+});
+
 test('unreachable store', async ({ page, captureScreen }) => {
   await openJournal(page, { billingState: 'unreachable' });
   await relaunchAt(page, '/reaction/new');

@@ -2,6 +2,7 @@ import { EXPORT_MIME_TYPES, type ExportFile } from '@dockleaf/core/export/export
 import { buildMessageUrl, type MessageRequest } from '@dockleaf/core/export/export-message';
 import { createFailure, createSuccess, type Result } from '@dockleaf/core/result';
 import type { ServiceContext } from './app-services';
+import { openComposer } from './composer-service';
 import { hasEntitlement } from './entitlement-service';
 
 type FileResult = Result<void, 'subscription_required' | 'file_missing'>;
@@ -23,7 +24,7 @@ export async function composeExportMessage(
   if (!hasEntitlement(context)) return createFailure('subscription_required');
   const url = buildMessageUrl(request);
   if (!url.ok) return url;
-  await context.urlOpener.openUrl(url.value);
+  await openComposer(context, url.value);
   return createSuccess();
 }
 

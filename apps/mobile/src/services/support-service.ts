@@ -7,10 +7,8 @@ import {
   type SupportTopic,
 } from '@dockleaf/core/support/support-mail';
 import { buildMailUrl } from '@dockleaf/core/text/composer-url';
-import { applyTimeout } from '@dockleaf/core/timeout';
 import type { ServiceContext } from './app-services';
-
-export const MAIL_COMPOSER_TIMEOUT_MS = 10_000;
+import { openComposer } from './composer-service';
 
 export interface SupportMailInput {
   topic: SupportTopic;
@@ -20,14 +18,14 @@ export interface SupportMailInput {
 
 /** Rejects when no mail composer opens. Success does not mean that the user sent the mail. */
 export async function openSupportComposer(
-  { urlOpener, deviceInfo }: ServiceContext,
+  context: ServiceContext,
   { topic, recipient, formValues }: SupportMailInput,
 ): Promise<Result<void, 'input_invalid'>> {
   const parseResult = supportFormSchema.safeParse(formValues);
   if (!parseResult.success) return createFailure('input_invalid');
 
-  const body = buildSupportBody(parseResult.data, deviceInfo.getVersionInfo());
+  const body = buildSupportBody(parseResult.data, context.deviceInfo.getVersionInfo());
   const url = buildMailUrl({ recipient, subject: SUPPORT_SUBJECTS[topic], body });
-  await applyTimeout(urlOpener.openUrl(url), MAIL_COMPOSER_TIMEOUT_MS);
+  await openComposer(context, url);
   return createSuccess();
 }

@@ -34,6 +34,7 @@ export function SuggestedFieldList({ fields, throttlePress }: SuggestedFieldList
         <Touchable
           key={suggestion.name}
           aria-label={text.formatAddLabel(suggestion.name)}
+          accessibilityHint={getFieldRowProps(suggestion).subtitle ?? undefined}
           onPress={() => throttlePress(() => addAction.execute(suggestion))}>
           <ListRow {...getFieldRowProps(suggestion)}>
             <AppIcon name="add-circle-outline" color={palette.primary} size={ICON_SIZE.lg} />
