@@ -15,7 +15,10 @@ export interface Database {
   runTransaction<Value>(operation: DatabaseOperation<Value>): Promise<Value>;
 }
 
+// Child rows are indexed by a random ID, so one query of a large journal reads more than the default
+// cache of 2 MB. A negative `cache_size` is in KB, and is allocated only as needed.
 const CONNECTION_PRAGMAS = `
+  PRAGMA cache_size = -16000;
   PRAGMA foreign_keys = ON;
   PRAGMA secure_delete = ON;
   PRAGMA journal_mode = WAL;`;
