@@ -116,20 +116,26 @@ describe('Create backup', () => {
     expect(screen.getByRole('progressbar', { name: 'Backing up' })).toBeOnTheScreen();
   });
 
-  it.each(['Cancel', 'Back'])(
-    'shares nothing after %s is pressed while it writes',
-    async (buttonName) => {
-      const services = await renderBackupScreen();
-      const resumeWrites = suspendFileWrites(services);
-      await pressButton('Create backup');
+  it('shares nothing after Cancel is pressed while it writes', async () => {
+    const services = await renderBackupScreen();
+    const resumeWrites = suspendFileWrites(services);
+    await pressButton('Create backup');
 
-      await pressButton(buttonName);
-      await runExternalEvent(resumeWrites);
+    await pressButton('Cancel');
+    await runExternalEvent(resumeWrites);
 
-      expect(services.shareSheet.sharedFiles).toEqual([]);
-      expect(screen.getByText('Backup cancelled.')).toBeOnTheScreen();
-    },
-  );
+    expect(services.shareSheet.sharedFiles).toEqual([]);
+    expect(screen.getByText('Backup cancelled.')).toBeOnTheScreen();
+  });
+
+  it('says that it is still running when Back is pressed while it writes', async () => {
+    suspendFileWrites(await renderBackupScreen());
+    await pressButton('Create backup');
+
+    await pressButton('Back');
+
+    expect(screen.getByText(/This is still running/)).toBeOnTheScreen();
+  });
 });
 
 describe('a share sheet that fails', () => {
