@@ -1,7 +1,10 @@
 import { clickButton, clickMenuItem, openJournal } from '../support/preview-actions';
 import { test } from '../support/preview-test';
 
-test.beforeEach(({ page }) => openJournal(page, { reactionCount: 160 }));
+test.beforeEach(async ({ page }) => {
+  await openJournal(page, { reactionCount: 160 });
+  await clickButton(page, 'Dismiss');
+});
 
 test('Journal filters', async ({ page, captureScreen }) => {
   await captureScreen('journal');
